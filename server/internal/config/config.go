@@ -1,0 +1,64 @@
+// Package config reads and checks the server's environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net/netip"
+	"strings"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minJWTSecretBytes = 32
+
+// Settings are the values that request handlers and jobs need.
+type Settings struct {
+	JWTSecret string `env:"JWT_SECRET,notEmpty"`
+	// PublicURL has no trailing slash.
+	PublicURL             string         `env:"PUBLIC_URL,notEmpty"`
+	TrustedProxies        []netip.Prefix `env:"TRUSTED_PROXIES"`
+	UrgentEscalationDelay time.Duration  `env:"URGENT_ESCALATION_DELAY" envDefault:"15m"`
+}
+
+// Database is the configuration of the commands that only use PostgreSQL.
+type Database struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Server is the configuration of "foyer serve".
+type Server struct {
+	Settings
+	Database
+	StorageURL  string `env:"STORAGE_URL,notEmpty"`
+	HTTPAddress string `env:"HTTP_ADDR" envDefault:":8080"`
+	TLSCertFile string `env:"TLS_CERT_FILE"`
+	TLSKeyFile  string `env:"TLS_KEY_FILE"`
+}
+
+// LoadDatabase reads DATABASE_URL.
+func LoadDatabase() (Database, error) {
+	return env.ParseAs[Database]()
+}
+
+// LoadServer reads the configuration. Its error names every missing or invalid variable.
+func LoadServer() (Server, error) {
+	server, err := env.ParseAs[Server]()
+	server.PublicURL = strings.TrimSuffix(server.PublicURL, "/")
+
+	problems := []error{err}
+	if server.JWTSecret != "" && len(server.JWTSecret) < minJWTSecretBytes {
+		problems = append(problems, fmt.Errorf("JWT_SECRET is shorter than %d bytes", minJWTSecretBytes))
+	}
+	if server.PublicURL != "" && !strings.HasPrefix(server.PublicURL, "https://") {
+		problems = append(problems, errors.New("PUBLIC_URL does not start with https://"))
+	}
+	if (server.TLSCertFile == "") != (server.TLSKeyFile == "") {
+		problems = append(problems, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))
+	}
+	if server.TLSCertFile == "" && len(server.TrustedProxies) == 0 {
+		problems = append(problems, errors.New("set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES"))
+	}
+	return server, errors.Join(problems...)
+}

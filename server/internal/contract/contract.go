@@ -1,0 +1,107 @@
+// Package contract validates requests and socket events against the OpenAPI document, which is
+// the only place where their limits are written.
+package contract
+
+import (
+	"encoding/json"
+	"fmt"
+	"net/http"
+	"sync"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/google/uuid"
+
+	source "foyer/api"
+	"foyer/internal/apperr"
+)
+
+// Validation of a larger body stops at its first error, which bounds the memory for errors.
+const maxFullyValidatedBodyBytes = 32 << 10
+
+// GetDocument returns the parsed OpenAPI document.
+var GetDocument = sync.OnceValue(func() *openapi3.T {
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	document, err := openapi3.NewLoader().LoadFromData(source.Document)
+	if err != nil {
+		panic(fmt.Errorf("parse openapi.yaml: %w", err))
+	}
+	return document
+})
+
+// MustFindRoute returns the operation for a method and a path template such as "/reports/{id}".
+func MustFindRoute(method, pathTemplate string) *routers.Route {
+	pathItem := GetDocument().Paths.Value(pathTemplate)
+	if pathItem == nil || pathItem.GetOperation(method) == nil {
+		panic(fmt.Errorf("openapi.yaml has no operation %s %s", method, pathTemplate))
+	}
+	return &routers.Route{
+		Spec:      GetDocument(),
+		Path:      pathTemplate,
+		PathItem:  pathItem,
+		Method:    method,
+		Operation: pathItem.GetOperation(method),
+	}
+}
+
+// IsUpload reports whether the operation takes a multipart body.
+func IsUpload(operation *openapi3.Operation) bool {
+	return operation.RequestBody != nil && operation.RequestBody.Value.Content["multipart/form-data"] != nil
+}
+
+// IsDownload reports whether the operation responds with a file.
+func IsDownload(operation *openapi3.Operation) bool {
+	response := operation.Responses.Status(http.StatusOK)
+	return response != nil && response.Value.Content["application/json"] == nil
+}
+
+// ValidateRequest checks the parameters and the JSON body of r. It does not read an upload.
+func ValidateRequest(r *http.Request, route *routers.Route) error {
+	input := &openapi3filter.RequestValidationInput{
+		Request:    r,
+		Route:      route,
+		PathParams: map[string]string{},
+		Options: &openapi3filter.Options{
+			MultiError:          r.ContentLength >= 0 && r.ContentLength <= maxFullyValidatedBodyBytes,
+			SkipSettingDefaults: true,
+		},
+	}
+	for _, reference := range route.Operation.Parameters {
+		parameter := reference.Value
+		isInPath := parameter.In == openapi3.ParameterInPath
+		if isInPath {
+			input.PathParams[parameter.Name] = r.PathValue(parameter.Name)
+		}
+		err := openapi3filter.ValidateParameter(r.Context(), input, parameter)
+		if err != nil && isInPath {
+			return apperr.NewNotFound()
+		}
+		if err != nil {
+			return convertValidationError(err, parameter.Name)
+		}
+	}
+	if route.Operation.RequestBody == nil || IsUpload(route.Operation) {
+		return nil
+	}
+	if err := openapi3filter.ValidateRequestBody(r.Context(), input, route.Operation.RequestBody.Value); err != nil {
+		return convertValidationError(err, "body")
+	}
+	return nil
+}
+
+// ValidateClientEvent checks the data of a socket event against its entry in ClientEvents.
+func ValidateClientEvent(eventType string, data json.RawMessage) error {
+	schema := GetDocument().Components.Schemas["ClientEvents"].Value.Properties[eventType]
+	if schema == nil {
+		return apperr.NewInvalidField("type", "invalid")
+	}
+	var value any
+	if err := json.Unmarshal(data, &value); err != nil {
+		return apperr.NewInvalidField("data", "invalid")
+	}
+	if err := schema.Value.VisitJSON(value); err != nil {
+		return convertValidationError(err, "data")
+	}
+	return nil
+}

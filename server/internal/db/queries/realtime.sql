@@ -1,0 +1,2 @@
+-- name: NotifyInstances :exec
+SELECT pg_notify(@channel::text, unnest(@payloads::text[]));

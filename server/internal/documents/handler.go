@@ -1,0 +1,19 @@
+// Package documents implements the buildings' documents.
+package documents
+
+import (
+	"foyer/internal/jobs"
+	"foyer/internal/routing"
+	"foyer/internal/services"
+)
+
+// Handler implements the operations tagged "documents".
+type Handler struct {
+	*services.Services
+}
+
+// RegisterJobs adds the package's workers and scheduled tasks.
+func (h *Handler) RegisterJobs(*jobs.Runner) {}
+
+// RegisterRoutes adds the handlers that the generated server does not register.
+func (h *Handler) RegisterRoutes(*routing.Router) {}

@@ -1,0 +1,15 @@
+// Package listings implements wanted and offered listings.
+package listings
+
+import (
+	"foyer/internal/jobs"
+	"foyer/internal/services"
+)
+
+// Handler implements the operations tagged "listings".
+type Handler struct {
+	*services.Services
+}
+
+// RegisterJobs adds the package's workers and scheduled tasks.
+func (h *Handler) RegisterJobs(*jobs.Runner) {}

@@ -8,6 +8,7 @@ import (
 	"errors"
 	"flag"
 	"fmt"
+	"log/slog"
 	"net"
 	"os"
 	"os/signal"
@@ -32,6 +33,10 @@ var (
 
 func main() {
 	flag.Parse()
+	if *isTemporary {
+		// Tests read the recorded pushes and mail from the /dev routes.
+		slog.SetLogLoggerLevel(slog.LevelWarn)
+	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runWithDatabase(ctx)
 	stop()

@@ -40,11 +40,6 @@ type (
 	reportsHandler       = reports.Handler
 )
 
-// pendingOperations supplies the operations that no feature implements yet.
-type pendingOperations struct{ pendingInterface }
-
-type pendingInterface struct{ api.StrictServerInterface }
-
 // features implements api.StrictServerInterface through the methods of its embedded handlers.
 type features struct {
 	pendingOperations
@@ -102,7 +97,7 @@ func (f *features) registerJobs(runner *jobs.Runner) {
 
 func (f *features) createRouter(shared *services.Services) *routing.Router {
 	router := routing.NewRouter(f.Authenticate)
-	strictHandler := api.NewStrictHandlerWithOptions(f, nil, api.StrictHTTPServerOptions{
+	strictHandler := api.NewStrictHandlerWithOptions(f, []api.StrictMiddlewareFunc{refusePendingOperation}, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingProblem,
 		ResponseErrorHandlerFunc: apperr.WriteProblem,
 	})

@@ -1,0 +1,1 @@
+export { AdviceScreen as default } from '@/features/articles/AdviceScreen';

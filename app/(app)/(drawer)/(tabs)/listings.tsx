@@ -1,0 +1,1 @@
+export { ListingListScreen as default } from '@/features/listings/ListingListScreen';

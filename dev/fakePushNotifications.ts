@@ -1,0 +1,5 @@
+import { asyncNoop } from 'es-toolkit';
+
+import type { PushNotifications } from '@/services/pushNotifications';
+
+export const fakePushNotifications: PushNotifications = { clearNotifications: asyncNoop };

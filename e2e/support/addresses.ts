@@ -1,0 +1,6 @@
+const API_PORT = Number(process.env.E2E_PORT ?? 8790);
+
+export const API_ADDRESS = `127.0.0.1:${API_PORT}`;
+export const API_URL = `http://${API_ADDRESS}`;
+export const PREVIEW_PORT = API_PORT + 1;
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;

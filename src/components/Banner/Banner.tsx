@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { describeError } from '@/i18n/errorMessages';
+import { radius, sizes, spacing, useTheme, type Tone } from '@/theme';
+
+import { AppText } from '../AppText/AppText';
+import { Icon, type IconName } from '../Icon/Icon';
+import { Column } from '../Layout/Layout';
+import { Touchable } from '../Touchable/Touchable';
+
+type BannerProps = {
+  icon: IconName;
+  tone?: Tone;
+  message: string;
+  detail?: string;
+  onPress?(): void;
+};
+
+export function Banner({
+  icon,
+  tone = 'primary',
+  message,
+  detail,
+  onPress,
+}: BannerProps): ReactElement {
+  const bannerStyle = [styles.banner, { backgroundColor: useTheme().tones[tone].tint }];
+  const content = (
+    <>
+      <Icon name={icon} color={tone} />
+      <Column fill>
+        <AppText variant="label" color={tone}>
+          {message}
+        </AppText>
+        {Boolean(detail) && <AppText color={tone}>{detail}</AppText>}
+      </Column>
+      {onPress && <Icon name="chevron-forward" size={18} color={tone} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={bannerStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={bannerStyle}>
+      {content}
+    </View>
+  );
+}
+
+/** Renders nothing without an error. */
+export function ErrorBanner({ error }: { error: unknown }): ReactElement | null {
+  return error ? <Banner icon="alert-circle" tone="danger" message={describeError(error)} /> : null;
+}
+
+/** Renders nothing while the server is reachable. */
+export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  return useIsOnline() ? null : (
+    <Banner icon="cloud-offline-outline" tone="warning" message={message ?? t('common.offline')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.md,
+  },
+});

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { createStyles, radius, sizes, spacing } from '@/theme';
+
+import { AppText } from '../AppText/AppText';
+import { Icon, type IconName } from '../Icon/Icon';
+import { Row } from '../Layout/Layout';
+import { Touchable } from '../Touchable/Touchable';
+
+export type Option<Value> = { value: Value; label: string; icon?: IconName; description?: string };
+
+type ChipProps = {
+  label: string;
+  icon?: IconName;
+  selected: boolean;
+  onPress(): void;
+  role?: 'radio' | 'checkbox';
+};
+
+export function Chip({ label, icon, selected, onPress, role = 'radio' }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = selected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row gap="xs" justify="center" style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+      </Row>
+    </Touchable>
+  );
+}
+
+type ChipGroupProps<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange(value: Value): void;
+  /** Wraps the chips, for a form. By default they scroll sideways through the page gutter. */
+  wrap?: boolean;
+};
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+}: ChipGroupProps<Value>): ReactElement {
+  const styles = useStyles();
+  const group = (
+    <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  return wrap ? (
+    group
+  ) : (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { maxWidth: '100%', paddingVertical: spacing.xs },
+  chip: {
+    minHeight: 36,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.field,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  group: { rowGap: 0 },
+  scroller: { flexGrow: 0, marginHorizontal: -sizes.gutter, marginVertical: -spacing.xs },
+  scrollerContent: { paddingHorizontal: sizes.gutter },
+}));

@@ -1,0 +1,117 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { describeFailure } from '@/i18n/errorMessages';
+import { createStyles, radius, sizes, spacing } from '@/theme';
+import { decodeFieldError } from '@/utils/validation';
+
+import { AppText } from '../AppText/AppText';
+import { Icon, type IconName } from '../Icon/Icon';
+import { Column, Row } from '../Layout/Layout';
+import { Touchable } from '../Touchable/Touchable';
+
+export type FieldProps = {
+  label: string;
+  /** Shown opposite the label, such as "2 of 6". */
+  counter?: string;
+  hint?: string;
+  /** The message of a form error; see encodeFieldError. */
+  error?: string;
+};
+
+/** The label above an input and its error or hint below. */
+export function Field({
+  label,
+  counter,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldProps>): ReactElement {
+  return (
+    <Column style={useFieldStyles().field}>
+      <Row justify="space-between">
+        <AppText variant="label">{label}</AppText>
+        {counter !== undefined && (
+          <AppText variant="caption" color="muted">
+            {counter}
+          </AppText>
+        )}
+      </Row>
+      {children}
+      <FieldError error={error} />
+      {hint !== undefined && !error && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactElement | null {
+  if (!error) {
+    return null;
+  }
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name="alert-circle" size={15} color="danger" />
+      <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger">
+        {describeFailure(decodeFieldError(error))}
+      </AppText>
+    </Row>
+  );
+}
+
+type FieldButtonProps = {
+  label: string;
+  text: string | undefined;
+  placeholder: string;
+  icon: IconName;
+  invalid: boolean;
+  onPress(): void;
+};
+
+/** Looks like an input and opens a picker. */
+export function FieldButton({
+  label,
+  text,
+  placeholder,
+  icon,
+  invalid,
+  onPress,
+}: FieldButtonProps): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <Touchable
+      aria-label={`${label}: ${text ?? placeholder}`}
+      onPress={onPress}
+      style={[styles.box, styles.button, invalid && styles.invalid]}
+    >
+      <AppText variant="reading" color={text === undefined ? 'muted' : 'text'}>
+        {text ?? placeholder}
+      </AppText>
+      <Icon name={icon} color="secondary" />
+    </Touchable>
+  );
+}
+
+export const useFieldStyles = createStyles(({ colors, tones }) => ({
+  field: { gap: 6 },
+  box: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  button: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: tones.danger.solid },
+}));

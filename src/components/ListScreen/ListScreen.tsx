@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { brandColors } from '@/theme';
+
+import { DetailHeader, HeaderOverlap, type DetailHeaderProps } from '../DetailHeader/DetailHeader';
+import { Column } from '../Layout/Layout';
+import { TabHeader, type TabHeaderProps } from '../TabHeader/TabHeader';
+import { PagedList, type PagedListProps } from './PagedList';
+
+/** The list of a tab. Its header scrolls away with the rows. */
+export function TabListScreen<Item extends { id: string }>({
+  header,
+  ...listProps
+}: PagedListProps<Item> & { header: TabHeaderProps }): ReactElement {
+  const statusBarSize = { height: useSafeAreaInsets().top };
+  return (
+    <Column fill>
+      <PagedList {...listProps} top={<TabHeader {...header} />} bottomInset={0} />
+      <View style={[styles.statusBarBackground, statusBarSize]} />
+    </Column>
+  );
+}
+
+/** A list under a DetailHeader. Its first child or row overlaps the header. */
+export function DetailListScreen<Item extends { id: string }>({
+  header,
+  ...listProps
+}: PagedListProps<Item> & { header: DetailHeaderProps }): ReactElement {
+  return (
+    <Column fill>
+      <DetailHeader {...header} />
+      <PagedList {...listProps} top={<HeaderOverlap />} bottomInset={useSafeAreaInsets().bottom} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: brandColors.navy,
+  },
+});

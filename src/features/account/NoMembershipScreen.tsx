@@ -1,0 +1,3 @@
+export function NoMembershipScreen(): null {
+  return null;
+}

@@ -1,0 +1,79 @@
+import { range } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { AppText, Column, FieldError } from '@/components';
+import { COMPACT_FONT_SCALE, createStyles, radius, sizes, spacing } from '@/theme';
+
+import { CODE_LENGTH, normalizeCode, type CodeForm } from './invitationCode';
+
+type CodeInputProps = { control: Control<CodeForm>; onSubmit(): void };
+
+/** One transparent input over eight boxes, so paste and screen readers treat the code as a whole. */
+export function CodeInput({ control, onSubmit }: CodeInputProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { field, fieldState } = useController({ control, name: 'code' });
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused ? Math.min(field.value.length, CODE_LENGTH - 1) : -1;
+
+  return (
+    <Column gap="sm">
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {range(CODE_LENGTH).map((index) => (
+            <View
+              key={index}
+              style={[
+                styles.box,
+                index === CODE_LENGTH / 2 && styles.secondHalf,
+                fieldState.invalid && styles.invalid,
+                index === activeIndex && styles.active,
+              ]}
+            >
+              <AppText variant="titleLarge" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {field.value[index]}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          aria-label={t('auth.invitationCode')}
+          value={field.value}
+          onChangeText={(text) => field.onChange(normalizeCode(text))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onSubmitEditing={onSubmit}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          caretHidden
+          enterKeyHint="go"
+          style={styles.input}
+        />
+      </View>
+      <FieldError error={fieldState.error?.message} />
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  boxes: { flexDirection: 'row', gap: 6 },
+  box: {
+    flex: 1,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  secondHalf: { marginLeft: spacing.sm },
+  invalid: { borderColor: tones.danger.solid },
+  active: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.card },
+  // iOS ignores touches on a view whose opacity is 0.01 or less.
+  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+}));

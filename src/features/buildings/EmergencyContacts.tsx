@@ -1,0 +1,3 @@
+export function EmergencyContacts(_props: { buildingId: string }): null {
+  return null;
+}

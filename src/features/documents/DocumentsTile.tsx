@@ -1,0 +1,3 @@
+export function DocumentsTile(_props: { buildingId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PushExplanationCard(): null {
+  return null;
+}

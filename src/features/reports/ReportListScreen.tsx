@@ -1,0 +1,17 @@
+import { noop } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '@/components';
+
+export function ReportListScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabHeader
+      {...{
+        title: t('navigation.tabs.reports'),
+        search: { placeholder: t('common.search'), onSearch: noop },
+      }}
+    />
+  );
+}

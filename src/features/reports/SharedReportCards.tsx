@@ -1,0 +1,3 @@
+export function SharedReportCards(_props: { buildingId: string }): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export function useMarkTargetRead(_targetId: string): void {}

@@ -1,0 +1,30 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Image } from 'expo-image';
+import * as Linking from 'expo-linking';
+import { BackHandler, Share } from 'react-native';
+
+export type System = {
+  openSettings(): Promise<unknown>;
+  openUrl(url: string): Promise<unknown>;
+  copyText(text: string): Promise<unknown>;
+  shareText(text: string): Promise<unknown>;
+  clearImageCache(): Promise<unknown>;
+  /** Calls `listener` in place of the Android back button's default. Returns the unsubscriber. */
+  interceptBackButton(listener: () => void): () => void;
+};
+
+export const nativeSystem: System = {
+  openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
+  copyText: (text) => setStringAsync(text),
+  shareText: (message) => Share.share({ message }),
+  clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+
+  interceptBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+};

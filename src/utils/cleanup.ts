@@ -1,0 +1,5 @@
+export type Cleanup = () => void;
+
+export function combineCleanups(...cleanups: Cleanup[]): Cleanup {
+  return () => cleanups.forEach((cleanup) => cleanup());
+}

@@ -10,39 +10,46 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/samber/lo"
 
+	"foyer/internal/db"
 	"foyer/internal/push"
 )
 
-// RecordedPush is one push to one user.
-type RecordedPush struct {
-	UserID uuid.UUID `json:"userId"`
-	push.Payload
-}
+// RecordedPush is one push to one device.
+type RecordedPush = push.Message
 
-// PushGateway records sends in memory.
+// PushGateway is the production gateway with a provider that records pushes in memory.
 type PushGateway struct {
-	mutex  sync.Mutex
-	pushes []RecordedPush
+	push.DirectGateway
+
+	mutex   sync.Mutex
+	pushes  []RecordedPush
+	failure error
 }
 
 // NewPushGateway returns a gateway without recorded pushes.
-func NewPushGateway(*pgxpool.Pool, func() time.Time) *PushGateway { return &PushGateway{} }
+func NewPushGateway(pool *pgxpool.Pool, now func() time.Time) *PushGateway {
+	gateway := &PushGateway{DirectGateway: push.DirectGateway{Queries: db.New(pool), Now: now}}
+	gateway.Providers = map[string]push.Provider{push.PlatformIOS: gateway, push.PlatformAndroid: gateway}
+	return gateway
+}
 
-// Register accepts any device.
-func (*PushGateway) Register(context.Context, push.Device) error { return nil }
-
-// Unregister accepts any token.
-func (*PushGateway) Unregister(context.Context, string) error { return nil }
-
-// Send records one push per user.
-func (g *PushGateway) Send(ctx context.Context, userIDs []uuid.UUID, payload push.Payload) error {
+// Deliver records message, or reports the outage of SetFailure.
+func (g *PushGateway) Deliver(ctx context.Context, message push.Message) push.Result {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
-	for _, userID := range userIDs {
-		slog.InfoContext(ctx, "push recorded", "userId", userID, "title", payload.Title, "body", payload.Body)
-		g.pushes = append(g.pushes, RecordedPush{UserID: userID, Payload: payload})
+	if g.failure != nil {
+		return push.Result{Outcome: push.OutcomeUnavailable, Reason: g.failure.Error()}
 	}
-	return nil
+	slog.InfoContext(ctx, "push recorded", "userId", message.UserID, "title", message.Title, "body", message.Body)
+	g.pushes = append(g.pushes, message)
+	return push.Result{Outcome: push.OutcomeAccepted}
+}
+
+// SetFailure makes every push fail with err, until it is called with nil.
+func (g *PushGateway) SetFailure(err error) {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	g.failure = err
 }
 
 // ListPushes returns the pushes to userID, or all for uuid.Nil, oldest first.

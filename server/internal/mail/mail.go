@@ -9,6 +9,9 @@ import (
 // ErrDisabled is returned when the operator has configured no SMTP host.
 var ErrDisabled = errors.New("mail is disabled: SMTP_HOST is not set")
 
+// ErrRecipientRejected is returned when a retry to the same address cannot succeed.
+var ErrRecipientRejected = errors.New("the recipient address was rejected permanently")
+
 // Message is one e-mail. To is a bare address.
 type Message struct {
 	To      string `json:"to"`

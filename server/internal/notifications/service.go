@@ -23,7 +23,14 @@ type Service struct {
 }
 
 // RegisterJobs adds the package's workers and scheduled tasks.
-func (s *Service) RegisterJobs(*jobs.Runner) {}
+func (s *Service) RegisterJobs(runner *jobs.Runner) {
+	jobs.AddWorker(runner, s.sendPushes)
+	jobs.AddWorker(runner, s.sendMail)
+	runner.ScheduleTask("delete_old_notifications", "40 3 * * *", s.deleteOldNotifications)
+}
 
 // RegisterRoutes adds the package's pages.
-func (s *Service) RegisterRoutes(*routing.Router) {}
+func (s *Service) RegisterRoutes(router *routing.Router) {
+	router.HandlePage("GET "+unsubscribePath, s.serveUnsubscribePage)
+	router.HandlePage("POST "+unsubscribePath, s.serveUnsubscribePage)
+}

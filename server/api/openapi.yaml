@@ -1495,6 +1495,10 @@ paths:
       operationId: listConversations
       summary: List conversations, most recent first
       parameters:
+        - name: q
+          in: query
+          schema: { type: string, maxLength: 100 }
+          description: Matches the name of the other member.
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
       responses:

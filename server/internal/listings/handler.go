@@ -12,4 +12,7 @@ type Handler struct {
 }
 
 // RegisterJobs adds the package's workers and scheduled tasks.
-func (h *Handler) RegisterJobs(*jobs.Runner) {}
+func (h *Handler) RegisterJobs(runner *jobs.Runner) {
+	runner.ScheduleTask("expire_listings", "*/5 * * * *", h.expireListings)
+	runner.ScheduleTask("send_listing_expiry_reminders", "*/5 * * * *", h.sendExpiryReminders)
+}

@@ -13,6 +13,7 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"foyer/internal/apperr"
+	"foyer/internal/authz"
 	"foyer/internal/db"
 )
 
@@ -58,12 +59,31 @@ func (h *Handler) VerifyCredentials(ctx context.Context, email, password string)
 		} else if err != nil {
 			return err
 		}
-		if len(password) > maxPasswordBytes || bcrypt.CompareHashAndPassword(user.PasswordHash, []byte(password)) != nil {
+		if !isPasswordCorrect(user.PasswordHash, password) {
 			return newCredentialsError()
 		}
 		return nil
 	})
 	return user, err
+}
+
+// VerifyCurrentPassword returns the signed-in user when password is theirs. A wrong password is a
+// 422 error for field, because the app treats a 401 as an expired token.
+func (h *Handler) VerifyCurrentPassword(ctx context.Context, field, password string) (db.User, error) {
+	user, err := h.Store.GetUser(ctx, authz.GetActor(ctx).UserID)
+	if err != nil {
+		return db.User{}, err
+	}
+	return user, h.Limiter.LimitAccountFailures(ctx, user.Email, func() error {
+		if !isPasswordCorrect(user.PasswordHash, password) {
+			return apperr.NewInvalidField(field, "password_wrong")
+		}
+		return nil
+	})
+}
+
+func isPasswordCorrect(hash []byte, password string) bool {
+	return len(password) <= maxPasswordBytes && bcrypt.CompareHashAndPassword(hash, []byte(password)) == nil
 }
 
 func newCredentialsError() error {

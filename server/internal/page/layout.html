@@ -15,6 +15,7 @@
     label { display: block; margin-top: 16px; font-weight: 600; }
     input { width: 100%; height: 52px; margin-top: 6px; padding: 0 16px; border: 1px solid #6d6d6d; border-radius: 16px; background: #f6f6f6; font: inherit; font-weight: 400; }
     button, .button { display: block; width: 100%; margin-top: 24px; padding: 14px 24px; border: 0; border-radius: 26px; background: #0065f4; color: #fff; font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
+    button.danger { background: #b91c1c; }
     .error, .success { padding: 12px 16px; border-radius: 16px; }
     .error { background: #fdeded; color: #82181a; }
     .success { background: #e8f9ee; color: #007a2d; }

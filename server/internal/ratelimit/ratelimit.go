@@ -48,6 +48,11 @@ func (l *Limiter) ConsumeAttempt(ctx context.Context, rule Rule, subject string)
 	return nil
 }
 
+// ConsumeAddressAttempt is ConsumeAttempt with the client's address as the subject.
+func (l *Limiter) ConsumeAddressAttempt(ctx context.Context, rule Rule) error {
+	return l.ConsumeAttempt(ctx, rule, getNetwork(authz.GetClient(ctx).Address))
+}
+
 // LimitAddressFailures runs verify unless the client's address has failed too often. Only a
 // refusal by verify counts, so any number of members can succeed from one address.
 func (l *Limiter) LimitAddressFailures(ctx context.Context, verify func() error) error {

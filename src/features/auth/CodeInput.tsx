@@ -1,21 +1,34 @@
 import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
 import { AppText, Column, FieldError } from '@/components';
 import { COMPACT_FONT_SCALE, createStyles, radius, sizes, spacing } from '@/theme';
 
-import { CODE_LENGTH, normalizeCode, type CodeForm } from './invitationCode';
+import { CODE_LENGTH, normalizeCode } from './invitationCode';
 
-type CodeInputProps = { control: Control<CodeForm>; onSubmit(): void };
+type CodeInputProps<Values extends FieldValues> = {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  onSubmit(): void;
+};
 
 /** One transparent input over eight boxes, so paste and screen readers treat the code as a whole. */
-export function CodeInput({ control, onSubmit }: CodeInputProps): ReactElement {
-  const { t } = useTranslation();
+export function CodeInput<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  onSubmit,
+}: CodeInputProps<Values>): ReactElement {
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name: 'code' });
+  const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(field.value.length, CODE_LENGTH - 1) : -1;
 
@@ -40,7 +53,7 @@ export function CodeInput({ control, onSubmit }: CodeInputProps): ReactElement {
           ))}
         </View>
         <TextInput
-          aria-label={t('auth.invitationCode')}
+          aria-label={label}
           value={field.value}
           onChangeText={(text) => field.onChange(normalizeCode(text))}
           onFocus={() => setIsFocused(true)}

@@ -8,17 +8,13 @@ import { z } from 'zod';
 import { limits } from '@/api/generated/limits';
 import { registerUser } from '@/api/services/auth';
 import {
-  Badge,
   Banner,
-  Card,
   ChoiceRow,
   DetailScreen,
   EMAIL_INPUT_PROPS,
   FieldError,
   FormTextField,
-  ListRow,
   QueryContent,
-  Row,
   Sheet,
   SubmitButton,
 } from '@/components';
@@ -29,6 +25,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema, emailSchema } from '@/utils/validation';
 
+import { InvitationCard } from './InvitationCard';
 import { RulesAndTerms } from './RulesAndTerms';
 
 const accountSchema = z.object({
@@ -65,15 +62,9 @@ export function CreateAccountScreen(): ReactElement {
       }
     >
       <QueryContent query={previewQuery}>
-        {({ buildingName, street, role, unitLabel, houseRules }) => (
+        {(invitation) => (
           <>
-            <Card>
-              <ListRow icon="business" title={buildingName} subtitle={street} />
-              <Row wrap>
-                <Badge tone="primary" icon="person" label={t(`common.roles.${role}`)} />
-                {unitLabel !== null && <Badge icon="home" label={unitLabel} />}
-              </Row>
-            </Card>
+            <InvitationCard invitation={invitation} />
             <FormTextField
               control={form.control}
               name="displayName"
@@ -117,10 +108,10 @@ export function CreateAccountScreen(): ReactElement {
             <FieldError error={consent.fieldState.error?.message} />
             <Sheet
               visible={isReadingRules}
-              title={buildingName}
+              title={invitation.buildingName}
               onClose={() => setIsReadingRules(false)}
             >
-              <RulesAndTerms houseRules={houseRules} />
+              <RulesAndTerms houseRules={invitation.houseRules} />
             </Sheet>
           </>
         )}

@@ -82,7 +82,12 @@ export function WelcomeScreen(): ReactElement {
             {t('auth.joinMessage')}
           </AppText>
         </Column>
-        <CodeInput control={form.control} onSubmit={submit} />
+        <CodeInput
+          control={form.control}
+          name="code"
+          label={t('auth.invitationCode')}
+          onSubmit={submit}
+        />
         {!form.formState.errors.code && <ErrorBanner error={error} />}
         <Column gap="md">
           <Button label={t('common.continue')} loading={isSubmitting} onPress={submit} />

@@ -16,4 +16,6 @@ type Handler struct {
 func (h *Handler) RegisterJobs(*jobs.Runner) {}
 
 // RegisterRoutes adds the handlers that the generated server does not register.
-func (h *Handler) RegisterRoutes(*routing.Router) {}
+func (h *Handler) RegisterRoutes(router *routing.Router) {
+	router.HandleFunc("GET /documents/{id}/file", h.serveDocumentFile)
+}

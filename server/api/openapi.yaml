@@ -2061,6 +2061,9 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/BuildingSummary' } }
         nextCursor: { type: string, nullable: true }
+        totals:
+          allOf: [{ $ref: '#/components/schemas/BuildingStats' }]
+          description: The sum over all managed buildings, on the first page with managed and without q.
     CreateBuildingRequest:
       type: object
       required: [name, street, timeZone]
@@ -2236,6 +2239,10 @@ components:
           type: string
           format: date-time
           description: Property managers only.
+        assignedBuildingIds:
+          type: array
+          items: { type: string, format: uuid }
+          description: The caller's managed buildings in which this user has this staff role. Not in lists.
     MemberPage:
       type: object
       required: [items, nextCursor]

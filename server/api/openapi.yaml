@@ -3260,6 +3260,7 @@ components:
           unreadCount,
           peerDeliveredSequence,
           peerReadSequence,
+          removedSequences,
         ]
       properties:
         id: { type: string, format: uuid }
@@ -3273,6 +3274,10 @@ components:
         unreadCount: { type: integer }
         peerDeliveredSequence: { type: integer, format: int64 }
         peerReadSequence: { type: integer, format: int64 }
+        removedSequences:
+          type: array
+          items: { type: integer, format: int64 }
+          description: The removed messages, whose content a client deletes from its cache.
     ConversationPage:
       type: object
       required: [items, nextCursor]

@@ -43,6 +43,8 @@ type Event struct {
 	AlwaysMail bool
 	// ReplacesEarlier removes the recipients' earlier entries of this Kind for the same target.
 	ReplacesEarlier bool
+	// PushDelay postpones the push, so that an open screen can mark the entry read first.
+	PushDelay time.Duration
 }
 
 // Notify writes the inbox entries of event and enqueues their delivery in tx, so a rollback notifies
@@ -78,7 +80,7 @@ func (s *Service) Notify(ctx context.Context, tx *postgres.Tx, event Event) erro
 	userIDs := lo.Map(recipients, func(row recipient, _ int) uuid.UUID { return row.UserID })
 	s.Hub.PublishChanges(tx, userIDs, api.ResourceNotifications, api.ResourceCounts)
 	tx.RunAfterCommit(func() { s.publishNotifications(event, params, now, recipients) })
-	return tx.EnqueueJobs(ctx, append(createPushJobs(event, recipients), s.createMailJobs(event, recipients)...))
+	return tx.EnqueueJobs(ctx, append(createPushJobs(event, recipients, now), s.createMailJobs(event, recipients)...))
 }
 
 // recipient is a new inbox entry, with the channels on which its user can be reached.

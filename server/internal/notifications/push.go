@@ -31,12 +31,16 @@ type sendPushesArgs struct {
 
 func (sendPushesArgs) Kind() string { return "send_pushes" }
 
-func createPushJobs(event Event, recipients []recipient) []river.InsertManyParams {
+func createPushJobs(event Event, recipients []recipient, now time.Time) []river.InsertManyParams {
+	options := &river.InsertOpts{Queue: getQueue(event.Urgent)}
+	if event.PushDelay > 0 {
+		options.ScheduledAt = now.Add(event.PushDelay)
+	}
 	notificationIDs := lo.FilterMap(recipients, func(row recipient, _ int) (uuid.UUID, bool) { return row.ID, row.HasDevice })
 	return lo.Map(lo.Chunk(notificationIDs, pushBatchSize), func(batch []uuid.UUID, _ int) river.InsertManyParams {
 		return river.InsertManyParams{
 			Args:       sendPushesArgs{NotificationIDs: batch, ReplacesEarlier: event.ReplacesEarlier},
-			InsertOpts: &river.InsertOpts{Queue: getQueue(event.Urgent)},
+			InsertOpts: options,
 		}
 	})
 }

@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const fonts = {
   regular: 'Inter_400Regular',
+  italic: 'Inter_400Regular_Italic',
   medium: 'Inter_500Medium',
   semiBold: 'Inter_600SemiBold',
   headline: 'Poppins_700Bold',

@@ -1,5 +1,5 @@
 /** Developers and end-to-end tests control the preview through these localStorage entries. */
-export type PreviewSetting = 'apiUrl' | 'cameraPermission';
+export type PreviewSetting = 'apiUrl' | 'cameraPermission' | 'pushPermission' | 'tappedPush';
 
 export function readPreviewSetting(name: PreviewSetting): string | null {
   return localStorage.getItem(`preview.${name}`);

@@ -10,6 +10,8 @@ type SettingsState = {
   locale: Locale | null;
   activeBuildingId: string | null;
   hasSeenPushExplanation: boolean;
+  /** The system can report one tap on a push again, also after a restart. */
+  lastTappedEventId: string | null;
 };
 
 const initialState: SettingsState = {
@@ -17,6 +19,7 @@ const initialState: SettingsState = {
   locale: null,
   activeBuildingId: null,
   hasSeenPushExplanation: false,
+  lastTappedEventId: null,
 };
 
 export const settingsSlice = createSlice({

@@ -3,14 +3,17 @@ package main
 import (
 	"context"
 	"crypto/tls"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
+	"net/url"
 	"time"
 
 	"gocloud.dev/blob"
-	_ "gocloud.dev/blob/fileblob" // Registers file:// for STORAGE_URL.
-	_ "gocloud.dev/blob/s3blob"   // Registers s3:// for STORAGE_URL.
+	"gocloud.dev/blob/fileblob"
+	_ "gocloud.dev/blob/s3blob" // Registers s3:// for STORAGE_URL.
 
 	"foyer/internal/app"
 	"foyer/internal/config"
@@ -26,7 +29,7 @@ func runServe(ctx context.Context, _ []string) error {
 		return err
 	}
 	defer pool.Close()
-	bucket, err := blob.OpenBucket(ctx, configuration.StorageURL)
+	bucket, err := openBucket(ctx, configuration.StorageURL)
 	if err != nil {
 		return fmt.Errorf("open STORAGE_URL: %w", err)
 	}
@@ -40,12 +43,52 @@ func runServe(ctx context.Context, _ []string) error {
 	if err != nil {
 		return err
 	}
+	if configuration.MetricsAddress != "" {
+		metricsServer, err := startMetricsServer(ctx, configuration.MetricsAddress, instance.MetricsHandler)
+		if err != nil {
+			return err
+		}
+		defer metricsServer.Close()
+	}
 	listener, err := openListener(ctx, configuration)
 	if err != nil {
 		return err
 	}
 	slog.InfoContext(ctx, "serving", "address", listener.Addr().String())
 	return instance.Serve(ctx, listener)
+}
+
+func openBucket(ctx context.Context, storageURL string) (*blob.Bucket, error) {
+	location, err := url.Parse(storageURL)
+	if err != nil {
+		return nil, err
+	}
+	if location.Scheme == fileblob.Scheme {
+		// A temporary file outside the directory could not be renamed across file systems.
+		return fileblob.OpenBucket(location.Host+location.Path, &fileblob.Options{CreateDir: true, DirFileMode: 0o700, NoTempDir: true})
+	}
+	bucket, err := blob.OpenBucket(ctx, storageURL)
+	if err != nil {
+		return nil, err
+	}
+	if exists, err := bucket.IsAccessible(ctx); !exists {
+		return nil, errors.Join(errors.New("the bucket is not accessible"), err)
+	}
+	return bucket, nil
+}
+
+func startMetricsServer(ctx context.Context, address string, handler http.Handler) (*http.Server, error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return nil, fmt.Errorf("listen on METRICS_ADDR: %w", err)
+	}
+	server := &http.Server{Handler: handler, ReadHeaderTimeout: 10 * time.Second}
+	go func() {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			slog.ErrorContext(ctx, "metrics server failed", "error", err)
+		}
+	}()
+	return server, nil
 }
 
 func openListener(ctx context.Context, configuration config.Server) (net.Listener, error) {

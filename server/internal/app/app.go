@@ -52,6 +52,8 @@ type App struct {
 	Handler  http.Handler
 	Jobs     *jobs.Runner
 	Services *services.Services
+	// MetricsHandler serves Prometheus metrics. It belongs on a private address.
+	MetricsHandler http.Handler
 }
 
 // New wires an instance. It starts nothing.
@@ -77,8 +79,14 @@ func New(options Options) (*App, error) {
 
 	handlers := newFeatures(shared)
 	handlers.registerJobs(runner)
-	handler := routing.IdentifyClient(options.Settings.TrustedProxies, handlers.createRouter(shared))
-	return &App{Handler: handler, Jobs: runner, Services: shared}, nil
+	observer := newObserver(shared)
+	handler := observer.observeRequests(setSecurityHeaders(handlers.createRouter(shared)))
+	return &App{
+		Handler:        routing.IdentifyClient(options.Settings.TrustedProxies, handler),
+		Jobs:           runner,
+		Services:       shared,
+		MetricsHandler: observer.metricsHandler,
+	}, nil
 }
 
 // Serve handles requests, sockets and jobs until ctx is done, and then lets running work finish.

@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"net/netip"
+	"reflect"
+	"slices"
 	"strings"
 	"time"
 
@@ -33,8 +35,10 @@ type Server struct {
 	Database
 	StorageURL  string `env:"STORAGE_URL,notEmpty"`
 	HTTPAddress string `env:"HTTP_ADDR" envDefault:":8080"`
-	TLSCertFile string `env:"TLS_CERT_FILE"`
-	TLSKeyFile  string `env:"TLS_KEY_FILE"`
+	// MetricsAddress is empty when metrics are off.
+	MetricsAddress string `env:"METRICS_ADDR"`
+	TLSCertFile    string `env:"TLS_CERT_FILE"`
+	TLSKeyFile     string `env:"TLS_KEY_FILE"`
 }
 
 // LoadDatabase reads DATABASE_URL.
@@ -44,7 +48,9 @@ func LoadDatabase() (Database, error) {
 
 // LoadServer reads the configuration. Its error names every missing or invalid variable.
 func LoadServer() (Server, error) {
-	server, err := env.ParseAs[Server]()
+	server, err := env.ParseAsWithOptions[Server](env.Options{
+		FuncMap: map[reflect.Type]env.ParserFunc{reflect.TypeFor[[]netip.Prefix](): parseNetworks},
+	})
 	server.PublicURL = strings.TrimSuffix(server.PublicURL, "/")
 
 	problems := []error{err}
@@ -54,6 +60,9 @@ func LoadServer() (Server, error) {
 	if server.PublicURL != "" && !strings.HasPrefix(server.PublicURL, "https://") {
 		problems = append(problems, errors.New("PUBLIC_URL does not start with https://"))
 	}
+	if scheme, _, _ := strings.Cut(server.StorageURL, "://"); !slices.Contains([]string{"", "file", "s3"}, scheme) {
+		problems = append(problems, errors.New("STORAGE_URL does not start with file:// or s3://"))
+	}
 	if (server.TLSCertFile == "") != (server.TLSKeyFile == "") {
 		problems = append(problems, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))
 	}
@@ -61,4 +70,21 @@ func LoadServer() (Server, error) {
 		problems = append(problems, errors.New("set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES"))
 	}
 	return server, errors.Join(problems...)
+}
+
+// parseNetworks reads a comma-separated list of addresses and CIDR ranges.
+func parseNetworks(list string) (any, error) {
+	var networks []netip.Prefix
+	for entry := range strings.SplitSeq(list, ",") {
+		entry = strings.TrimSpace(entry)
+		if address, err := netip.ParseAddr(entry); err == nil {
+			entry = netip.PrefixFrom(address, address.BitLen()).String()
+		}
+		network, err := netip.ParsePrefix(entry)
+		if err != nil {
+			return nil, fmt.Errorf("TRUSTED_PROXIES entry %q is not an IP address or a CIDR range", entry)
+		}
+		networks = append(networks, network)
+	}
+	return networks, nil
 }

@@ -3,9 +3,14 @@
 package contract
 
 import (
+	"bytes"
 	"encoding/json"
+	"errors"
 	"fmt"
+	"io"
 	"net/http"
+	"slices"
+	"strings"
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -62,10 +67,6 @@ func ValidateRequest(r *http.Request, route *routers.Route) error {
 		Request:    r,
 		Route:      route,
 		PathParams: map[string]string{},
-		Options: &openapi3filter.Options{
-			MultiError:          r.ContentLength >= 0 && r.ContentLength <= maxFullyValidatedBodyBytes,
-			SkipSettingDefaults: true,
-		},
 	}
 	for _, reference := range route.Operation.Parameters {
 		parameter := reference.Value
@@ -84,10 +85,12 @@ func ValidateRequest(r *http.Request, route *routers.Route) error {
 	if route.Operation.RequestBody == nil || IsUpload(route.Operation) {
 		return nil
 	}
-	if err := openapi3filter.ValidateRequestBody(r.Context(), input, route.Operation.RequestBody.Value); err != nil {
-		return convertValidationError(err, "body")
+	body, err := io.ReadAll(r.Body)
+	if err != nil {
+		return errors.Join(err, apperr.NewInvalidField("body", "invalid"))
 	}
-	return nil
+	r.Body = io.NopCloser(bytes.NewReader(body))
+	return validateJSON(route.Operation.RequestBody.Value.Content["application/json"].Schema.Value, body, "body")
 }
 
 // ValidateClientEvent checks the data of a socket event against its entry in ClientEvents.
@@ -96,12 +99,37 @@ func ValidateClientEvent(eventType string, data json.RawMessage) error {
 	if schema == nil {
 		return apperr.NewInvalidField("type", "invalid")
 	}
+	return validateJSON(schema.Value, data, "data")
+}
+
+func validateJSON(schema *openapi3.Schema, content []byte, rootField string) error {
 	var value any
-	if err := json.Unmarshal(data, &value); err != nil {
-		return apperr.NewInvalidField("data", "invalid")
+	if err := json.Unmarshal(content, &value); err != nil || hasCaseVariantProperty(schema, value) {
+		return apperr.NewInvalidField(rootField, "invalid")
 	}
-	if err := schema.Value.VisitJSON(value); err != nil {
-		return convertValidationError(err, "data")
+	var options []openapi3.SchemaValidationOption
+	if len(content) <= maxFullyValidatedBodyBytes {
+		options = append(options, openapi3.MultiErrors())
+	}
+	if err := schema.VisitJSON(value, options...); err != nil {
+		return convertValidationError(err, rootField)
 	}
 	return nil
+}
+
+// hasCaseVariantProperty finds a name such as "TITLE" beside the declared "title". The schema
+// would ignore its value, and encoding/json would decode it into the declared field.
+func hasCaseVariantProperty(schema *openapi3.Schema, value any) bool {
+	if items, ok := value.([]any); ok && schema.Items != nil {
+		return slices.ContainsFunc(items, func(item any) bool { return hasCaseVariantProperty(schema.Items.Value, item) })
+	}
+	object, _ := value.(map[string]any)
+	for name, child := range object {
+		for declaredName, property := range schema.Properties {
+			if strings.EqualFold(name, declaredName) && (name != declaredName || hasCaseVariantProperty(property.Value, child)) {
+				return true
+			}
+		}
+	}
+	return false
 }

@@ -3,7 +3,6 @@ package contract
 import (
 	"cmp"
 	"errors"
-	"net/http"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -22,9 +21,6 @@ const (
 // convertValidationError turns a kin-openapi error into field errors. rootField names the value
 // that was validated.
 func convertValidationError(err error, rootField string) error {
-	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return tooLarge
-	}
 	fields := lo.UniqBy(collectFieldErrors(err, rootField), func(field api.FieldError) string { return field.Field })
 	fields = lo.Slice(fields, 0, maxFieldErrorCount)
 	summaries := lo.Map(fields, func(field api.FieldError, _ int) string { return field.Field + ": " + field.Reason })

@@ -58,6 +58,8 @@ async function renderRoutes(
   if (user) {
     await signIn(runtime, createSession(user));
   }
+  // renderRouter discards pending timers, and redux-persist never recovers from losing its own.
+  await jest.advanceTimersByTimeAsync(10);
   const wrapper = ({ children }: PropsWithChildren): ReactElement => (
     <Providers runtime={runtime}>{children}</Providers>
   );

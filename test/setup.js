@@ -41,6 +41,10 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 // expo-router's testing library mocks Reanimated, with which bottom sheets never open.
 jest.dontMock('react-native-reanimated');
 
+// Under Jest's CommonJS transform a worklet captures the whole react-native module. Reanimated
+// reads every property of a captured plain object, which would load absent native modules.
+Object.setPrototypeOf(require('react-native'), {});
+
 beforeEach(async () => {
   global.WebSocket = FakeWebSocket;
   FakeWebSocket.instances = [];

@@ -1,12 +1,9 @@
 import { getApiUrl, getFreshAccessToken } from './client';
 import type { ClientEvents, ServerEvents } from './types';
 
-/** The server's events, and "close" when the connection ends. */
+/** The server's events, and "close", which has no code when this client ended the connection. */
 type SocketEvents = ServerEvents & { close: { code?: number } };
 type Listener<Type extends keyof SocketEvents> = (data: SocketEvents[Type]) => void;
-
-/** The server closes with this code when the session ended or a membership was removed. */
-export const CLOSE_CODE_ACCESS_CHANGED = 4401;
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const INITIAL_RECONNECT_DELAY_MS = 500;

@@ -2,7 +2,6 @@ import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-quer
 import { isSubset, noop, throttle } from 'es-toolkit';
 
 import { getCurrentUser } from '@/api/services/auth';
-import { CLOSE_CODE_ACCESS_CHANGED } from '@/api/socket';
 import type { Resource, User } from '@/api/types';
 import type { Runtime } from '@/context/runtime';
 import { unreadCountsQuery } from '@/hooks/queries/counts';
@@ -53,10 +52,8 @@ function refetchOnSocketEvents({ socket, queryClient }: Runtime): Cleanup {
     socket.subscribe('ready', () => void queryClient.invalidateQueries()),
     socket.subscribe('changed', ({ resources }) => resources.forEach(invalidateResource)),
     socket.subscribe('heartbeat', () => void detectLostEvents()),
-    socket.subscribe(
-      'close',
-      ({ code }) => code === CLOSE_CODE_ACCESS_CHANGED && invalidateResource('me'),
-    ),
+    // A close or a refused handshake can mean that the session or a membership has ended.
+    socket.subscribe('close', ({ code }) => code !== undefined && invalidateResource('me')),
   );
 }
 

@@ -1,0 +1,34 @@
+import { Image } from 'expo-image';
+import { BackHandler, Share } from 'react-native';
+
+import { nativeSystem } from './system';
+
+jest.mock('expo-image', () => ({
+  Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+}));
+
+it('clears the memory and the disk cache of images', async () => {
+  await nativeSystem.clearImageCache();
+
+  expect(Image.clearMemoryCache).toHaveBeenCalled();
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+it('shares text through the system sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+
+  await nativeSystem.shareText('K7MQ4TWX');
+
+  expect(share).toHaveBeenCalledWith({ message: 'K7MQ4TWX' });
+});
+
+it('replaces the default action of the back button', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listener = jest.fn();
+  nativeSystem.interceptBackButton(listener);
+
+  const isHandled = addEventListener.mock.lastCall[1]();
+
+  expect(isHandled).toBe(true);
+  expect(listener).toHaveBeenCalledTimes(1);
+});

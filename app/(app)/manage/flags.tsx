@@ -1,0 +1,1 @@
+export { FlagQueueScreen as default } from '@/features/moderation/FlagQueueScreen';

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { pressButton } from '../support/phone';
+import { captureScreen } from './captureScreen';
+
+const path = '/listings';
+
+function selectOption(page: Page, name: string): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+async function openOwnListing(page: Page, t: TFunction, title = /Parking space/): Promise<void> {
+  await selectOption(page, t('listings.mine'));
+  await pressButton(page, title);
+}
+
+async function openMenu(page: Page, t: TFunction): Promise<void> {
+  await pressButton(page, /Garage space/);
+  await pressButton(page, t('common.moreActions'));
+}
+
+captureScreen('listings-list', { accounts: ['resident', 'emptyBuildingResident'], path });
+
+captureScreen('listings-mine', {
+  accounts: ['resident'],
+  path,
+  prepare: (page, t) => selectOption(page, t('listings.mine')),
+});
+
+captureScreen('listings-category', {
+  accounts: ['resident'],
+  path,
+  async prepare(page, t) {
+    await selectOption(page, t('listings.kinds.offered'));
+    await selectOption(page, t('listings.categories.items'));
+  },
+});
+
+captureScreen('listings-subscriptions', {
+  accounts: ['resident'],
+  path,
+  prepare: (page, t) => pressButton(page, t('listings.follow.title')),
+});
+
+captureScreen('listings-new', { accounts: ['resident'], path: '/listings/new' });
+
+captureScreen('listings-new-invalid', {
+  accounts: ['resident'],
+  path: '/listings/new?kind=wanted',
+  prepare: (page, t) => pressButton(page, t('listings.post')),
+});
+
+captureScreen('listings-detail', {
+  accounts: ['resident'],
+  path,
+  prepare: (page) => pressButton(page, /Garage space/),
+});
+
+captureScreen('listings-detail-photos', {
+  accounts: ['resident'],
+  path,
+  prepare: (page) => pressButton(page, /Child’s bike/),
+});
+
+captureScreen('listings-detail-own', { accounts: ['resident'], path, prepare: openOwnListing });
+
+captureScreen('listings-detail-closed', {
+  accounts: ['resident'],
+  path,
+  prepare: (page, t) => openOwnListing(page, t, /moving boxes/),
+});
+
+captureScreen('listings-detail-deleted', {
+  accounts: ['resident'],
+  path: '/listings/00000000-0000-4000-8000-000000000000',
+});
+
+captureScreen('listings-edit', {
+  accounts: ['resident'],
+  path,
+  async prepare(page, t) {
+    await openOwnListing(page, t);
+    await pressButton(page, t('common.edit'));
+  },
+});
+
+captureScreen('listings-close', {
+  accounts: ['resident'],
+  path,
+  async prepare(page, t) {
+    await openOwnListing(page, t);
+    await pressButton(page, t('listings.close.action'));
+  },
+});
+
+captureScreen('listings-menu', {
+  accounts: ['neighbor', 'propertyManager'],
+  path,
+  prepare: openMenu,
+});
+
+for (const [name, account, actionKey] of [
+  ['delete', 'neighbor', 'listings.delete.action'],
+  ['flag', 'resident', 'listings.flag'],
+  ['remove', 'propertyManager', 'moderation.removeListing.action'],
+] as const) {
+  captureScreen(`listings-${name}`, {
+    accounts: [account],
+    path,
+    async prepare(page, t) {
+      await openMenu(page, t);
+      await pressButton(page, t(actionKey));
+    },
+  });
+}

@@ -1,0 +1,82 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryKey, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import { deleteListing, getListing, listListings, reserveListing } from '@/api/services/listings';
+import type { Listing, QueryParams } from '@/api/types';
+
+import { showErrorToast } from '../toast';
+import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
+
+const LIST_KEY = ['listings', 'list'];
+
+function getDetailKey(id: string): QueryKey {
+  return ['listings', 'detail', id];
+}
+
+export function useListings(filters: QueryParams<'listListings'>): PagedQuery<Listing> {
+  return usePagedQuery({
+    queryKey: [...LIST_KEY, filters],
+    fetchPage: (cursor) => listListings({ ...filters, cursor }),
+    offlinePriority: filters.q ? undefined : 'normal',
+  });
+}
+
+export function useListing(id: string): UseQueryResult<Listing> {
+  const queryClient = useQueryClient();
+  const queryKey = getDetailKey(id);
+  return useQuery({
+    queryKey,
+    queryFn: () => getListing(id),
+    // React Query applies initialData to any query without data, also to one that a 404 evicted.
+    initialData: () =>
+      queryClient.getQueryState(queryKey)
+        ? undefined
+        : findListItem<Listing>(queryClient, LIST_KEY, id),
+    initialDataUpdatedAt: 0,
+    meta: { offlinePriority: 'low' },
+  });
+}
+
+/** Returns a function that shows the result of a write on every screen and refetches the lists. */
+export function useCacheListing(): (listing: Listing) => void {
+  const queryClient = useQueryClient();
+  return (listing) => {
+    queryClient.setQueryData(getDetailKey(listing.id), listing);
+    updateListItem(queryClient, LIST_KEY, listing.id, listing);
+    void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  };
+}
+
+export function useReserveListing(listing: Listing): UseMutationResult<Listing, Error, boolean> {
+  const queryClient = useQueryClient();
+  const queryKey = getDetailKey(listing.id);
+  return useMutation({
+    mutationFn: (reserved) => reserveListing(listing.id, { reserved }),
+    scope: { id: listing.id },
+    async onMutate(reserved) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, { ...listing, reserved });
+    },
+    onSuccess: useCacheListing(),
+    onError(error, reserved) {
+      queryClient.setQueryData(queryKey, { ...listing, reserved: !reserved });
+      showErrorToast(error);
+    },
+  });
+}
+
+/** Calls `onDeleted` even if a socket event has unmounted the caller before the response arrives. */
+export function useDeleteListing(
+  id: string,
+  onDeleted: () => void,
+): UseMutationResult<void, unknown, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteListing(id),
+    onSuccess() {
+      onDeleted();
+      void queryClient.invalidateQueries({ queryKey: ['listings'] });
+    },
+    onError: showErrorToast,
+  });
+}

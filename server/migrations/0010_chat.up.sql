@@ -37,6 +37,7 @@ CREATE TABLE messages (
   UNIQUE (conversation_id, sequence),
   UNIQUE (sender_id, client_id)
 );
+CREATE INDEX ON messages (conversation_id, sequence) WHERE removed;
 
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -77,6 +78,9 @@ LEFT JOIN blocks peer_block ON peer_block.blocker_id = peer.user_id AND peer_blo
 -- conversation_states with the last message, and with the listing if the member can read it.
 CREATE VIEW conversation_summaries AS
 SELECT s.*,
+  ARRAY(
+    SELECT x.sequence FROM messages x WHERE x.conversation_id = c.id AND x.removed ORDER BY x.sequence
+  )::bigint[] AS removed_sequences,
   m.id AS message_id,
   m.client_id AS message_client_id,
   m.sequence AS message_sequence,
@@ -103,8 +107,7 @@ LEFT JOIN listings l ON l.id = (
 -- whether a moderator removes the message or an erasure cascades to the conversation.
 CREATE FUNCTION delete_conversation_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  DELETE FROM notifications
-  WHERE user_id IN (OLD.first_user_id, OLD.second_user_id) AND target_id = OLD.id;
+  DELETE FROM notifications WHERE target_id = OLD.id;
   RETURN NULL;
 END
 $$;
@@ -114,8 +117,7 @@ FOR EACH ROW EXECUTE FUNCTION delete_conversation_notifications();
 CREATE FUNCTION delete_message_notification() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM notifications
-  WHERE actor_id = NEW.sender_id AND target_id = NEW.conversation_id
-    AND params ->> 'messageId' = NEW.id::text;
+  WHERE target_id = NEW.conversation_id AND params ->> 'messageId' = NEW.id::text;
   RETURN NULL;
 END
 $$;

@@ -25,7 +25,8 @@ func (h *Handler) ListConversations(ctx context.Context, request api.ListConvers
 		return nil, err
 	}
 	rows, err := h.Store.ListConversations(ctx, db.ListConversationsParams{
-		UserID: actor.UserID, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
+		UserID: actor.UserID, Search: lo.FromPtr(request.Params.Q),
+		AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
 	if err != nil {
 		return nil, err
@@ -110,6 +111,7 @@ func convertConversation(row db.ConversationSummary, locale string) api.Conversa
 		UnreadCount:           row.UnreadCount,
 		PeerDeliveredSequence: row.PeerDeliveredSequence,
 		PeerReadSequence:      row.PeerReadSequence,
+		RemovedSequences:      row.RemovedSequences,
 	}
 	if row.PeerName == nil {
 		conversation.Peer.DisplayName = i18n.Translate(locale, "member.former", nil)

@@ -92,6 +92,16 @@ func TestListConversationsPaginatesByMostRecentMessage(t *testing.T) {
 	assert.Nil(t, secondPage.NextCursor)
 }
 
+func TestListConversationsSearchMatchesPeerName(t *testing.T) {
+	chat := createChatWithHistory(t)
+	postText(chat.maria, startConversation(chat.maria, chat.building.CreateBuildingManager()).ID, "Hello").RequireSuccess()
+
+	items := servertest.Decode[api.ConversationPage](chat.maria.Get("/conversations?q=len")).Items
+
+	require.Len(t, items, 1)
+	assert.Equal(t, chat.conversationID, items[0].ID)
+}
+
 func TestConversationIsReadOnlyWithoutSharedBuilding(t *testing.T) {
 	chat := createChat(t)
 	chat.sendText(chat.maria, "Hello")

@@ -48,3 +48,11 @@ func TestRemovedMessageHasNoContent(t *testing.T) {
 	assert.Equal(t, []api.Message{expected}, chat.listMessages(chat.lena, "").Items)
 	assert.Equal(t, &expected, chat.getConversation(chat.lena).LastMessage)
 }
+
+func TestConversationListsRemovedSequences(t *testing.T) {
+	chat := createChatWithHistory(t)
+
+	chat.executeSQL("UPDATE messages SET removed = true WHERE sequence IN (1, 3)")
+
+	assert.Equal(t, []int64{1, 3}, chat.getConversation(chat.lena).RemovedSequences)
+}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -19,7 +20,11 @@ import (
 	"foyer/internal/realtime"
 )
 
-const maxExcerptLength = 140
+const (
+	maxExcerptLength = 140
+	// An open chat sends its read receipt within this time, and a read message is not pushed.
+	pushDelay = 2 * time.Second
+)
 
 // CreateMessage sends a message over HTTP.
 func (h *Handler) CreateMessage(ctx context.Context, request api.CreateMessageRequestObject) (api.CreateMessageResponseObject, error) {
@@ -104,6 +109,7 @@ func (h *Handler) publishMessage(ctx context.Context, tx *postgres.Tx, conversat
 		TargetID:        message.ConversationID,
 		URL:             "/conversations/" + message.ConversationID.String(),
 		ReplacesEarlier: true,
+		PushDelay:       pushDelay,
 	})
 }
 

@@ -1,12 +1,14 @@
 package realtime_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"strings"
 	"testing"
 
 	"github.com/coder/websocket"
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -63,4 +65,47 @@ func TestOversizedMessageClosesSocket(t *testing.T) {
 	socket.SendEvent("heartbeat", strings.Repeat("x", 65<<10))
 
 	assert.Equal(t, websocket.StatusMessageTooBig, socket.WaitForClose())
+}
+
+func TestInvalidEventGetsErrorEventAndSocketStaysOpen(t *testing.T) {
+	_, _, socket := openResidentSocket(t)
+
+	for eventType, data := range map[string]any{
+		"unknown":           api.EmptyEvent{},
+		"typing":            nil,
+		"message:send":      "text",
+		"message:read":      map[string]any{"conversationId": "1", "sequence": 1},
+		"message:delivered": map[string]any{"conversationId": uuid.New(), "sequence": json.RawMessage("1e30")},
+	} {
+		socket.SendEvent(eventType, data)
+		assert.Equal(t, http.StatusUnprocessableEntity, servertest.WaitForEvent[api.ErrorEvent](socket, "error").Problem.Status, eventType)
+	}
+	assert.Empty(t, socket.DrainEvents())
+}
+
+func TestTooFrequentEventsGetErrorEvent(t *testing.T) {
+	_, _, socket := openResidentSocket(t)
+
+	// An unknown type counts towards the limit and needs no query, so the burst outpaces the refill.
+	const eventCount = 200
+	for range eventCount {
+		socket.SendEvent("unknown", api.EmptyEvent{})
+	}
+
+	statuses := lo.Times(eventCount, func(int) int { return servertest.WaitForEvent[api.ErrorEvent](socket, "error").Problem.Status })
+	assert.Contains(t, statuses, http.StatusTooManyRequests)
+}
+
+func TestSlowClientIsClosedAndDelaysNoOtherSocket(t *testing.T) {
+	server, resident, slowSocket := openResidentSocket(t)
+	fastSocket := resident.OpenSocket()
+	// Together the events exceed the slow socket's send queue and its TCP buffers.
+	text := strings.Repeat("x", 30_000)
+
+	for sequence := range int64(1000) {
+		server.App.Services.Hub.Publish([]uuid.UUID{resident.ID}, "message:new", api.Message{Sequence: sequence, Text: text})
+		require.Equal(t, sequence, servertest.WaitForEvent[api.Message](fastSocket, "message:new").Sequence)
+	}
+
+	assert.Equal(t, websocket.StatusTryAgainLater, slowSocket.WaitForClose())
 }

@@ -40,7 +40,7 @@ func (s *Socket) SendEvent(eventType string, data any) {
 // WaitForEvent returns the data of the next event of eventType, and discards the events before it.
 func WaitForEvent[Data any](socket *Socket, eventType string) Data {
 	socket.t.Helper()
-	frames := socket.readUntil(eventType)
+	frames := socket.ReadEventsUntil(eventType)
 	var data Data
 	require.NoError(socket.t, json.Unmarshal(frames[len(frames)-1].Data, &data))
 	return data
@@ -50,7 +50,7 @@ func WaitForEvent[Data any](socket *Socket, eventType string) Data {
 // absence of an event without a timeout, because the reply to a heartbeat follows them.
 func (s *Socket) DrainEvents() []realtime.Frame {
 	s.SendEvent("heartbeat", api.EmptyEvent{})
-	frames := s.readUntil("heartbeat")
+	frames := s.ReadEventsUntil("heartbeat")
 	return frames[:len(frames)-1]
 }
 
@@ -63,7 +63,8 @@ func (s *Socket) WaitForClose() websocket.StatusCode {
 	}
 }
 
-func (s *Socket) readUntil(eventType string) []realtime.Frame {
+// ReadEventsUntil returns the events up to and including the next one of eventType.
+func (s *Socket) ReadEventsUntil(eventType string) []realtime.Frame {
 	s.t.Helper()
 	var frames []realtime.Frame
 	for {

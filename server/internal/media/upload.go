@@ -10,7 +10,6 @@ import (
 	"net/http"
 	"os"
 
-	"github.com/gabriel-vasile/mimetype"
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"golang.org/x/text/unicode/norm"
@@ -44,10 +43,11 @@ func (s *Service) UploadMedia(ctx context.Context, request api.UploadMediaReques
 		return nil, apperr.NewInvalidField("file", "file_empty")
 	}
 
-	detectedType := mimetype.Detect(header)
+	givenName := cmp.Or(lo.FromPtr(request.Params.FileName), part.FileName())
+	detectedType := detectFileType(header, givenName)
 	defaultKind := lo.Ternary(detectedType.Is(photoMimeType), api.MediaKindPhoto, api.MediaKindDocument)
 	kind := lo.FromPtrOr(request.Params.Kind, defaultKind)
-	fileName := cmp.Or(lo.FromPtr(request.Params.FileName), part.FileName(), "file"+detectedType.Extension())
+	fileName := cmp.Or(givenName, "file"+detectedType.Extension())
 
 	key := uuid.New()
 	storeContent := lo.Ternary(kind == api.MediaKindPhoto, s.storePhoto, s.storeDocument)

@@ -16,7 +16,7 @@ import (
 	"foyer/internal/pagination"
 )
 
-const recentlyOpenedLimit = 10
+const recentlyOpenedLimit = 20
 
 var folders = []api.DocumentFolder{
 	api.DocumentFolderHouseRules, api.DocumentFolderOperatingCosts, api.DocumentFolderMeetingMinutes,
@@ -100,7 +100,11 @@ func (h *Handler) MarkDocumentOpened(ctx context.Context, request api.MarkDocume
 		return nil, apperr.NewNotFound()
 	}
 	h.Hub.Publish([]uuid.UUID{userID}, "changed", api.ChangedEvent{Resources: []api.Resource{api.ResourceDocuments}})
-	return api.MarkDocumentOpened204Response{}, nil
+	// A list opens the file without the detail screen, which would mark the notification read.
+	_, err = h.Notifications.MarkNotificationsRead(ctx, api.MarkNotificationsReadRequestObject{
+		Body: &api.MarkNotificationsReadRequest{TargetID: &request.ID},
+	})
+	return api.MarkDocumentOpened204Response{}, err
 }
 
 func (h *Handler) serveDocumentFile(w http.ResponseWriter, r *http.Request) {

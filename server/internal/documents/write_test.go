@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
@@ -123,4 +124,27 @@ func TestReplacedAndDeletedFilesLeaveTheStorage(t *testing.T) {
 
 	assert.Equal(t, []uuid.UUID{replaced.FileKey}, filterReadableKeys(building.resident, original.FileKey, deleted.FileKey, replaced.FileKey))
 	assert.Equal(t, 1, building.server.CountStoredFiles())
+}
+
+func TestEachNotificationKindRendersItsText(t *testing.T) {
+	building := createTestBuilding(t)
+	building.createDocument("Lease", withFolder(api.DocumentFolderContracts), withBatch(uuid.New()))
+	building.replaceFile(building.createDocument("Rules"), "Second version")
+
+	entries := servertest.Decode[api.NotificationPage](building.resident.Get("/notifications")).Items
+
+	assert.Equal(t, []string{
+		"Document updated: There is a new version of “Rules”.",
+		"New document: Rules",
+		"New documents in “Contracts”: Including “Lease”",
+	}, lo.Map(entries, func(entry api.Notification, _ int) string { return entry.Title + ": " + entry.Body }))
+}
+
+func TestOpeningDocumentMarksItsNotificationRead(t *testing.T) {
+	building := createTestBuilding(t)
+	building.createDocument("Lease")
+
+	markOpened(building.resident, building.createDocument("Rules"))
+
+	assert.Equal(t, 1, servertest.Decode[api.UnreadCounts](building.resident.Get("/me/counts")).Notifications)
 }

@@ -14,8 +14,8 @@ import (
 	"foyer/internal/pdf"
 )
 
-// The body's font sizes in points, from the one that is readable from across a stairwell.
-var bodyFontSizes = []float64{20, 16, 13, 11}
+// The candidate font sizes of the body in points, largest first.
+var bodyFontSizes = []float64{20, 17, 14, 12, 11}
 
 // noticeLayout draws one notice in one language.
 type noticeLayout struct {

@@ -6,6 +6,8 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+
+	"foyer/internal/api"
 )
 
 func TestScheduledNoticeNotifiesNobodyBeforeItsTime(t *testing.T) {
@@ -48,7 +50,7 @@ func TestRemovingScheduleNotifiesAtOnceAndNotAgain(t *testing.T) {
 
 func TestAppointmentReminderIsSentOnceTheDayBefore(t *testing.T) {
 	board := createTestBoard(t)
-	board.createNotice("Meeting", withAudience("owners"), board.withStartAfter(3*day))
+	board.createNotice("Meeting", withAudience(api.NoticeAudienceOwners), board.withStartAfter(3*day))
 
 	board.runTasksAfter(2*day - time.Hour)
 	assert.Equal(t, []string{"appointment.published"}, board.owner.ListNotificationKinds())

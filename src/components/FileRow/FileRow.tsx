@@ -5,14 +5,20 @@ import type { CachedFile, RemoteFile } from '@/hooks/queries/cachedFiles';
 import { formatFileSize, joinCaption } from '@/i18n/formatters';
 import type { Tone } from '@/theme';
 
+import { AppText } from '../AppText/AppText';
 import { Badge } from '../Badge/Badge';
 import { Card } from '../Card/Card';
-import type { IconName } from '../Icon/Icon';
+import { Icon, type IconName } from '../Icon/Icon';
+import { IconButton } from '../IconButton/IconButton';
+import { IconTile } from '../IconTile/IconTile';
 import { Column, Row } from '../Layout/Layout';
 import { ListRow } from '../ListRow/ListRow';
 import { ProgressBar } from '../ProgressBar/ProgressBar';
+import { Touchable } from '../Touchable/Touchable';
 
 type FileInfo = Pick<RemoteFile, 'fileName' | 'mimeType' | 'sizeBytes'>;
+
+const EXTENSION_PATTERN = /\.([a-z]\w{0,4})$/i;
 
 export function getFileAppearance({ mimeType }: FileInfo): { icon: IconName; tone: Tone } {
   if (mimeType.startsWith('image/')) {
@@ -26,7 +32,14 @@ export function getFileAppearance({ mimeType }: FileInfo): { icon: IconName; ton
 
 /** "PDF · 184 kB" */
 export function describeFile({ fileName, sizeBytes }: FileInfo): string {
-  return joinCaption(/\.(\w{1,5})$/.exec(fileName)?.[1]?.toUpperCase(), formatFileSize(sizeBytes));
+  return joinCaption(
+    EXTENSION_PATTERN.exec(fileName)?.[1]?.toUpperCase(),
+    formatFileSize(sizeBytes),
+  );
+}
+
+export function removeFileExtension(fileName: string): string {
+  return fileName.replace(EXTENSION_PATTERN, '') || fileName;
 }
 
 type FileRowProps = {
@@ -35,6 +48,7 @@ type FileRowProps = {
   cachedFile: CachedFile;
   title?: string;
   detail?: string;
+  badge?: ReactNode;
   /** A button beside the row, such as a menu. */
   action?: ReactNode;
 };
@@ -43,8 +57,9 @@ type FileRowProps = {
 export function FileRow({
   file,
   cachedFile,
-  title = file.fileName,
+  title = removeFileExtension(file.fileName),
   detail,
+  badge,
   action,
 }: FileRowProps): ReactElement {
   const { t } = useTranslation();
@@ -53,21 +68,56 @@ export function FileRow({
     <Card>
       <Row gap="xs">
         <Column fill>
-          <ListRow
-            {...getFileAppearance(file)}
-            title={title}
-            subtitle={joinCaption(describeFile(file), detail)}
-            trailing={
-              isSaved ? (
-                <Badge icon="checkmark" tone="success" label={t('common.saved')} />
-              ) : undefined
-            }
-            onPress={progress === null ? openFile : undefined}
-          />
+          <Touchable aria-busy={progress !== null} onPress={openFile}>
+            <Row gap="md">
+              <IconTile {...getFileAppearance(file)} />
+              <Column fill gap="xs">
+                <Column>
+                  <AppText variant="bodyStrong">{title}</AppText>
+                  <AppText variant="caption" color="secondary">
+                    {joinCaption(describeFile(file), detail)}
+                  </AppText>
+                </Column>
+                {(isSaved || Boolean(badge)) && (
+                  <Row wrap gap="xs">
+                    {badge}
+                    {isSaved && <Badge icon="checkmark" tone="success" label={t('common.saved')} />}
+                  </Row>
+                )}
+              </Column>
+              {!action && <Icon name="chevron-forward" size={18} color="secondary" />}
+            </Row>
+          </Touchable>
         </Column>
         {action}
       </Row>
       {progress !== null && <ProgressBar label={t('common.downloading')} fraction={progress} />}
     </Card>
+  );
+}
+
+type RemovableFileRowProps = { file: FileInfo; disabled?: boolean; onRemove(): void };
+
+/** A file that was chosen in a form. */
+export function RemovableFileRow({
+  file,
+  disabled,
+  onRemove,
+}: RemovableFileRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...getFileAppearance(file)}
+      title={file.fileName}
+      subtitle={describeFile(file)}
+      trailing={
+        <IconButton
+          icon="close"
+          label={t('documents.removeFile', { fileName: file.fileName })}
+          disabled={disabled}
+          onPress={onRemove}
+        />
+      }
+    />
   );
 }

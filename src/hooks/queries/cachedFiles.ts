@@ -1,7 +1,16 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { chunk, difference, uniq } from 'es-toolkit';
 import { useState } from 'react';
 
 import { createRefusal } from '@/api/errors';
+import { limits } from '@/api/generated/limits';
+import { filterReadableMedia } from '@/api/services/media';
 import { downloadFile } from '@/api/transfers';
 import { useAdapters } from '@/context/runtime';
 import type { StoredFile } from '@/services/fileStorage';
@@ -52,6 +61,43 @@ export function useCachedFiles(): UseQueryResult<StoredFile[]> {
   });
 }
 
+/** Deletes the cached files that the server no longer lets the user read. Its data is their keys. */
+export function useFileCacheEviction(): UseQueryResult<string[]> {
+  const { fileStorage } = useAdapters();
+  const queryClient = useQueryClient();
+
+  async function evictUnreadableFiles(): Promise<string[]> {
+    const files = await fileStorage.listFiles(FILE_CACHE_DIRECTORY);
+    const keys = uniq(
+      files.map(({ path }) => path.slice(FILE_CACHE_DIRECTORY.length + 1, path.lastIndexOf('/'))),
+    );
+    const responses = await Promise.all(
+      chunk(keys, limits.MediaKeys.keys.maxItems).map(filterReadableMedia),
+    );
+    const evictedKeys = difference(
+      keys,
+      responses.flatMap((response) => response.keys),
+    );
+    await Promise.all(
+      evictedKeys.map((key) => fileStorage.deleteDirectory(`${FILE_CACHE_DIRECTORY}/${key}`)),
+    );
+    await queryClient.invalidateQueries({ queryKey: cachedFilesKey });
+    return evictedKeys;
+  }
+
+  // As a query it runs at start, on reconnect, on foreground and when documents change.
+  return useQuery({ queryKey: ['documents', 'cacheEviction'], queryFn: evictUnreadableFiles });
+}
+
+export function useClearFileCache(): UseMutationResult<void, Error, void> {
+  const { fileStorage } = useAdapters();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => fileStorage.deleteDirectory(FILE_CACHE_DIRECTORY),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: cachedFilesKey }),
+  });
+}
+
 /** Opens or shares a file from the cache, and downloads it first if necessary. */
 export function useCachedFile(file: RemoteFile, onOpen?: () => void): CachedFile {
   const { fileStorage, fileViewer } = useAdapters();
@@ -88,11 +134,17 @@ export function useCachedFile(file: RemoteFile, onOpen?: () => void): CachedFile
     onError: showErrorToast,
   });
 
+  function startUnlessDownloading(handleFile: () => Promise<void>): void {
+    if (progress === null) {
+      mutate(handleFile);
+    }
+  }
+
   return {
     isSaved,
     progress,
-    openFile: () => mutate(openInViewer),
-    shareFile: () => mutate(() => fileViewer.shareFile(path, file.mimeType)),
+    openFile: () => startUnlessDownloading(openInViewer),
+    shareFile: () => startUnlessDownloading(() => fileViewer.shareFile(path, file.mimeType)),
   };
 }
 

@@ -1,0 +1,1 @@
+export { AppointmentListScreen as default } from '@/features/notices/AppointmentListScreen';

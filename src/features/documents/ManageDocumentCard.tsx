@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Document, DocumentFolder } from '@/api/types';
+import { Card, goBack, ListRow, SelectSheet, useConfirm } from '@/components';
+import { useDeleteDocument, useUpdateDocument } from '@/hooks/queries/documents';
+import { showErrorToast, showToast } from '@/hooks/toast';
+
+import { listFolderOptions } from './folders';
+import { RenameDialog } from './RenameDialog';
+import { ReplaceFileRow } from './ReplaceFileRow';
+
+export function ManageDocumentCard({ document }: { document: Document }): ReactElement {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  const updateDocument = useUpdateDocument(document.id).mutateAsync;
+  const deleteDocument = useDeleteDocument(document.id).mutateAsync;
+  const [openPrompt, setOpenPrompt] = useState<'rename' | 'move' | null>(null);
+
+  async function moveDocument(folder: DocumentFolder): Promise<void> {
+    await updateDocument({ folder });
+    showToast(t('documents.manage.moved', { folder: t(`documents.folders.${folder}`) }));
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash',
+      tone: 'danger',
+      title: t('documents.manage.deleteTitle'),
+      message: t('documents.manage.deleteMessage', { title: document.title }),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) {
+      await deleteDocument();
+      showToast(t('documents.manage.deleted'));
+      goBack();
+    }
+  }
+
+  return (
+    <Card>
+      <ListRow
+        icon="pencil"
+        title={t('documents.manage.rename')}
+        onPress={() => setOpenPrompt('rename')}
+      />
+      <ListRow
+        icon="folder-open"
+        title={t('documents.manage.move')}
+        onPress={() => setOpenPrompt('move')}
+      />
+      <ReplaceFileRow document={document} />
+      <ListRow
+        icon="trash"
+        tone="danger"
+        title={t('common.delete')}
+        onPress={() => confirmDeletion().catch(showErrorToast)}
+      />
+      {openPrompt === 'rename' && (
+        <RenameDialog document={document} onClose={() => setOpenPrompt(null)} />
+      )}
+      <SelectSheet
+        visible={openPrompt === 'move'}
+        title={t('documents.manage.move')}
+        options={listFolderOptions(t)}
+        value={document.folder}
+        onChange={(folder) => moveDocument(folder).catch(showErrorToast)}
+        onClose={() => setOpenPrompt(null)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,132 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import {
+  createDocument,
+  deleteDocument,
+  getDocument,
+  getDocumentOverview,
+  listDocuments,
+  markDocumentOpened,
+  previewDocumentAudience,
+  updateDocument,
+} from '@/api/services/documents';
+import type {
+  AudiencePreview,
+  AudiencePreviewRequest,
+  CreateDocumentRequest,
+  Document,
+  DocumentOverview,
+  QueryParams,
+  UpdateDocumentRequest,
+} from '@/api/types';
+
+import { RETRY_WHEN_ONLINE, useListItemQuery } from './offline';
+import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
+
+const documentKeys = {
+  all: ['documents'],
+  lists: ['documents', 'list'],
+  details: ['documents', 'detail'],
+  overviews: ['documents', 'overview'],
+  audiences: ['documents', 'audience'],
+};
+
+export function useDocuments(filters: QueryParams<'listDocuments'>): PagedQuery<Document> {
+  return usePagedQuery({
+    queryKey: [...documentKeys.lists, filters],
+    fetchPage: (cursor) => listDocuments({ ...filters, cursor }),
+    offlinePriority: filters.q ? undefined : 'high',
+  });
+}
+
+export function useDocumentOverview(buildingId: string): UseQueryResult<DocumentOverview> {
+  return useQuery({
+    queryKey: [...documentKeys.overviews, buildingId],
+    queryFn: () => getDocumentOverview({ buildingId }),
+    meta: { offlinePriority: 'high' },
+  });
+}
+
+export function useDocument(id: string): UseQueryResult<Document> {
+  const queryClient = useQueryClient();
+  const findRecentlyOpened = (): Document | undefined =>
+    queryClient
+      .getQueriesData<DocumentOverview>({ queryKey: documentKeys.overviews })
+      .flatMap(([, overview]) => overview?.recentlyOpened ?? [])
+      .find((document) => document.id === id);
+  return useListItemQuery({
+    queryKey: [...documentKeys.details, id],
+    fetchItem: () => getDocument(id),
+    findCachedItem: () =>
+      findListItem<Document>(queryClient, documentKeys.lists, id) ?? findRecentlyOpened(),
+  });
+}
+
+export function useAudiencePreview(
+  request: AudiencePreviewRequest,
+): UseQueryResult<AudiencePreview> {
+  return useQuery({
+    queryKey: [...documentKeys.audiences, request],
+    queryFn: () => previewDocumentAudience(request),
+    gcTime: 0,
+  });
+}
+
+function addOpenedDocument(
+  { folders, recentlyOpened }: DocumentOverview,
+  document: Document,
+): DocumentOverview {
+  return {
+    folders: folders.map((summary) =>
+      document.isNew && summary.folder === document.folder
+        ? { ...summary, newCount: Math.max(summary.newCount - 1, 0) }
+        : summary,
+    ),
+    recentlyOpened: [
+      { ...document, isNew: false },
+      ...recentlyOpened.filter(({ id }) => id !== document.id),
+    ],
+  };
+}
+
+/** Returns a function that shows a document as opened at once, and undoes that if the server refuses. */
+export function useMarkDocumentOpened(): (document: Document) => void {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...RETRY_WHEN_ONLINE,
+    mutationFn: (document: Document) => markDocumentOpened(document.id),
+    onMutate(document) {
+      updateListItem<Document>(queryClient, documentKeys.lists, document.id, { isNew: false });
+      queryClient.setQueryData<DocumentOverview>(
+        [...documentKeys.overviews, document.buildingId],
+        (overview) => overview && addOpenedDocument(overview, document),
+      );
+    },
+    onError: () => queryClient.invalidateQueries({ queryKey: documentKeys.all }),
+  }).mutate;
+}
+
+function useDocumentMutation<Result, Variables>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: documentKeys.all }),
+  });
+}
+
+export function useCreateDocument(): UseMutationResult<Document, Error, CreateDocumentRequest> {
+  return useDocumentMutation(createDocument);
+}
+
+export function useUpdateDocument(
+  id: string,
+): UseMutationResult<Document, Error, UpdateDocumentRequest> {
+  return useDocumentMutation((request) => updateDocument(id, request));
+}
+
+export function useDeleteDocument(id: string): UseMutationResult<void, Error, void> {
+  return useDocumentMutation(() => deleteDocument(id));
+}

@@ -1,0 +1,143 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import {
+  createNotice,
+  deleteNotice,
+  getBoardSummary,
+  getNotice,
+  getNoticeReach,
+  listAppointments,
+  listNotices,
+  markNoticeRead,
+  remindUnreadMembers,
+  updateNotice,
+} from '@/api/services/notices';
+import type {
+  BoardSummary,
+  CreateNoticeRequest,
+  Notice,
+  NoticeReach,
+  QueryParams,
+  UpdateNoticeRequest,
+} from '@/api/types';
+
+import { RETRY_WHEN_ONLINE, useListItemQuery } from './offline';
+import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
+
+const noticeKeys = {
+  all: ['notices'],
+  lists: ['notices', 'list'],
+  details: ['notices', 'detail'],
+  summaries: ['notices', 'summary'],
+  reach: ['notices', 'reach'],
+};
+
+export function useNotices(filters: QueryParams<'listNotices'>): PagedQuery<Notice> {
+  const offlinePriority = filters.type ? 'low' : 'board';
+  return usePagedQuery({
+    queryKey: [...noticeKeys.lists, filters],
+    fetchPage: (cursor) => listNotices({ ...filters, cursor }),
+    offlinePriority: filters.q ? undefined : offlinePriority,
+  });
+}
+
+export function useAppointments(buildingId: string): PagedQuery<Notice> {
+  return usePagedQuery({
+    queryKey: [...noticeKeys.lists, 'appointments', buildingId],
+    fetchPage: (cursor) => listAppointments({ buildingId, cursor }),
+    offlinePriority: 'high',
+  });
+}
+
+export function useBoardSummary(buildingId: string): UseQueryResult<BoardSummary> {
+  return useQuery({
+    queryKey: [...noticeKeys.summaries, buildingId],
+    queryFn: () => getBoardSummary({ buildingId }),
+    meta: { offlinePriority: 'board' },
+  });
+}
+
+export function useNotice(id: string): UseQueryResult<Notice> {
+  const queryClient = useQueryClient();
+  return useListItemQuery({
+    queryKey: [...noticeKeys.details, id],
+    fetchItem: () => getNotice(id),
+    findCachedItem: () => findListItem<Notice>(queryClient, noticeKeys.lists, id),
+  });
+}
+
+export function useNoticeReach(id: string): UseQueryResult<NoticeReach> {
+  // No socket event announces another member's read marker.
+  return useQuery({
+    queryKey: [...noticeKeys.reach, id],
+    queryFn: () => getNoticeReach(id),
+    staleTime: 0,
+  });
+}
+
+/** Returns a function that marks a notice read at once, and undoes that if the server refuses. */
+export function useMarkNoticeRead(): (notice: Notice) => void {
+  const queryClient = useQueryClient();
+
+  function setReadState({ id, buildingId, scheduled }: Notice, read: boolean): void {
+    updateListItem<Notice>(queryClient, noticeKeys.lists, id, { read });
+    if (!scheduled) {
+      queryClient.setQueryData<BoardSummary>(
+        [...noticeKeys.summaries, buildingId],
+        (summary) =>
+          summary && {
+            ...summary,
+            unreadCount: Math.max(summary.unreadCount + (read ? -1 : 1), 0),
+          },
+      );
+    }
+  }
+
+  return useMutation({
+    ...RETRY_WHEN_ONLINE,
+    mutationFn: (notice: Notice) => markNoticeRead(notice.id),
+    onMutate: (notice) => setReadState(notice, true),
+    onError: (_error, notice) => setReadState(notice, false),
+  }).mutate;
+}
+
+function storeNotice(queryClient: QueryClient, notice: Notice): void {
+  void queryClient.invalidateQueries({ queryKey: noticeKeys.all });
+  queryClient.setQueriesData({ queryKey: [...noticeKeys.details, notice.id] }, notice);
+}
+
+export function useCreateNotice(): UseMutationResult<Notice, Error, CreateNoticeRequest> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: createNotice,
+    onSuccess: (notice) => storeNotice(queryClient, notice),
+  });
+}
+
+export function useUpdateNotice(id: string): UseMutationResult<Notice, Error, UpdateNoticeRequest> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (request) => updateNotice(id, request),
+    onSuccess: (notice) => storeNotice(queryClient, notice),
+  });
+}
+
+export function useDeleteNotice(id: string): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteNotice(id),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: noticeKeys.all }),
+  });
+}
+
+export function useRemindUnreadMembers(id: string): UseMutationResult<NoticeReach, Error, void> {
+  const queryClient = useQueryClient();
+  const queryKey = [...noticeKeys.reach, id];
+  return useMutation({
+    mutationFn: () => remindUnreadMembers(id),
+    onSuccess: (reach) => queryClient.setQueryData(queryKey, reach),
+    // Another manager may have sent the reminder.
+    onError: () => queryClient.invalidateQueries({ queryKey }),
+  });
+}

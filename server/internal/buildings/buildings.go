@@ -33,13 +33,21 @@ func (h *Handler) ListBuildings(ctx context.Context, request api.ListBuildingsRe
 		return pagination.TextKey{Text: row.Name, ID: row.ID}
 	})
 
-	stats, err := h.loadStats(ctx, lo.Map(rows, func(row db.ListBuildingSummariesRow, _ int) uuid.UUID { return row.ID }))
+	hasTotals := lo.FromPtr(params.Managed) && lo.FromPtr(params.Q) == "" && lo.FromPtr(params.Cursor) == ""
+	if !hasTotals {
+		buildingIDs = lo.Map(rows, func(row db.ListBuildingSummariesRow, _ int) uuid.UUID { return row.ID })
+	}
+	stats, err := h.loadStats(ctx, buildingIDs)
 	items := lo.Map(rows, func(row db.ListBuildingSummariesRow, _ int) api.BuildingSummary {
 		return api.BuildingSummary{
 			ID: row.ID, Name: row.Name, Street: row.Street, TimeZone: row.TimeZone, PhotoKey: row.PhotoKey, Stats: stats[row.ID],
 		}
 	})
-	return api.ListBuildings200JSONResponse{Items: items, NextCursor: nextCursor}, err
+	response := api.ListBuildings200JSONResponse{Items: items, NextCursor: nextCursor}
+	if hasTotals {
+		response.Totals = sumStats(stats)
+	}
+	return response, err
 }
 
 // GetBuilding returns a building to its members.
@@ -90,4 +98,15 @@ func (h *Handler) loadStats(ctx context.Context, buildingIDs []uuid.UUID) (map[u
 			UnusedCodeCount: row.UnusedCodeCount,
 		}
 	}), err
+}
+
+func sumStats(statsByBuilding map[uuid.UUID]*api.BuildingStats) *api.BuildingStats {
+	var totals api.BuildingStats
+	for _, stats := range statsByBuilding {
+		totals.UnitCount += stats.UnitCount
+		totals.JoinedUnitCount += stats.JoinedUnitCount
+		totals.OpenReportCount += stats.OpenReportCount
+		totals.UnusedCodeCount += stats.UnusedCodeCount
+	}
+	return &totals
 }

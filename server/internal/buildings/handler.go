@@ -13,7 +13,12 @@ type Handler struct {
 }
 
 // RegisterJobs adds the package's workers and scheduled tasks.
-func (h *Handler) RegisterJobs(*jobs.Runner) {}
+func (h *Handler) RegisterJobs(runner *jobs.Runner) {
+	jobs.AddWorker(runner, h.sendInvitationMail)
+	runner.ScheduleTask("delete_stale_invitation_mails", "23 * * * *", h.deleteStaleInvitationMails)
+}
 
 // RegisterRoutes adds the handlers that the generated server does not register.
-func (h *Handler) RegisterRoutes(*routing.Router) {}
+func (h *Handler) RegisterRoutes(router *routing.Router) {
+	router.HandlePage("GET /join/{code}", serveJoinPage)
+}

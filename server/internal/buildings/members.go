@@ -77,7 +77,16 @@ func (h *Handler) loadMember(ctx context.Context, membershipID uuid.UUID) (api.M
 	if err != nil {
 		return api.Member{}, err
 	}
-	return toMember(actor, row), actor.RequireMember(row.BuildingID)
+	if err := actor.RequireMember(row.BuildingID); err != nil {
+		return api.Member{}, err
+	}
+	member := toMember(actor, row)
+	if slices.Contains(authz.StaffRoles, member.Role) && actor.HasRole(row.BuildingID, api.RolePropertyManager) {
+		member.AssignedBuildingIds, err = h.Store.ListAssignedBuildingIDs(ctx, db.ListAssignedBuildingIDsParams{
+			UserID: row.UserID, Role: row.Role, BuildingIDs: actor.ListBuildingIDs(api.RolePropertyManager),
+		})
+	}
+	return member, err
 }
 
 func toMember(actor *authz.Actor, row db.MemberDetail) api.Member {

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
@@ -107,4 +108,16 @@ func TestAssignStaffIsForbiddenForBuildingManager(t *testing.T) {
 	response := caretaker.Post(f.path+"/members", api.AssignStaffRequest{UserID: caretaker.ID, Role: api.RolePropertyManager})
 
 	assert.Equal(t, http.StatusForbidden, response.Status)
+}
+
+func TestGetMemberListsAssignmentsInManagedBuildingsOnly(t *testing.T) {
+	f := createFixture(t)
+	caretaker, managed := f.building.CreateBuildingManager(), f.server.CreateBuilding()
+	managed.AddMembership(f.manager, api.RolePropertyManager, "")
+	managed.AddMembership(caretaker, api.RoleBuildingManager, "")
+	f.server.CreateBuilding().AddMembership(caretaker, api.RoleBuildingManager, "")
+
+	member := servertest.Decode[api.Member](f.manager.Get(getMembershipPath(caretaker)))
+
+	assert.ElementsMatch(t, []uuid.UUID{f.building.ID, managed.ID}, member.AssignedBuildingIds)
 }

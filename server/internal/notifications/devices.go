@@ -14,8 +14,6 @@ import (
 	"foyer/internal/push"
 )
 
-const testKind = "notification.test"
-
 // Tokens are opaque, but both providers issue printable ASCII, which always fits an index entry.
 var deviceTokenPattern = regexp.MustCompile(`^[[:graph:]]+$`)
 
@@ -56,13 +54,14 @@ func (s *Service) SendTestNotification(ctx context.Context, _ api.SendTestNotifi
 	userID := authz.GetActor(ctx).UserID
 	return api.SendTestNotification204Response{}, s.Store.RunInTx(ctx, func(tx *postgres.Tx) error {
 		return s.Notify(ctx, tx, Event{
-			Kind:            testKind,
-			Category:        api.NotificationCategorySystem,
-			RecipientIDs:    []uuid.UUID{userID},
-			TargetType:      api.RecordTypeAccount,
-			TargetID:        userID,
-			URL:             "/account/notifications",
-			ReplacesEarlier: true,
+			Kind:              "notification.test",
+			Category:          api.NotificationCategorySystem,
+			RecipientIDs:      []uuid.UUID{userID},
+			TargetType:        api.RecordTypeAccount,
+			TargetID:          userID,
+			URL:               "/account/notifications",
+			ReplacesEarlier:   true,
+			ignoresQuietHours: true,
 		})
 	})
 }

@@ -45,6 +45,8 @@ type Event struct {
 	ReplacesEarlier bool
 	// PushDelay postpones the push, so that an open screen can mark the entry read first.
 	PushDelay time.Duration
+
+	ignoresQuietHours bool
 }
 
 // Notify writes the inbox entries of event and enqueues their delivery in tx, so a rollback notifies

@@ -23,8 +23,9 @@ const (
 
 // sendPushesArgs names entries of one event.
 type sendPushesArgs struct {
-	NotificationIDs []uuid.UUID `json:"notificationIds"`
-	ReplacesEarlier bool        `json:"replacesEarlier,omitzero"`
+	NotificationIDs   []uuid.UUID `json:"notificationIds"`
+	ReplacesEarlier   bool        `json:"replacesEarlier,omitzero"`
+	IgnoresQuietHours bool        `json:"ignoresQuietHours,omitzero"`
 	// HeldUntil distinguishes the unique jobs of a push that quiet hours hold more than once.
 	HeldUntil time.Time `json:"heldUntil,omitzero"`
 }
@@ -39,7 +40,9 @@ func createPushJobs(event Event, recipients []recipient, now time.Time) []river.
 	notificationIDs := lo.FilterMap(recipients, func(row recipient, _ int) (uuid.UUID, bool) { return row.ID, row.HasDevice })
 	return lo.Map(lo.Chunk(notificationIDs, pushBatchSize), func(batch []uuid.UUID, _ int) river.InsertManyParams {
 		return river.InsertManyParams{
-			Args:       sendPushesArgs{NotificationIDs: batch, ReplacesEarlier: event.ReplacesEarlier},
+			Args: sendPushesArgs{
+				NotificationIDs: batch, ReplacesEarlier: event.ReplacesEarlier, IgnoresQuietHours: event.Urgent || event.ignoresQuietHours,
+			},
 			InsertOpts: options,
 		}
 	})
@@ -81,7 +84,7 @@ func (s *Service) holdDuringQuietHours(ctx context.Context, args sendPushesArgs,
 	heldIDs := map[time.Time][]uuid.UUID{}
 	for _, row := range rows {
 		end, isQuiet := findQuietHoursEnd(row.EffectiveNotificationSetting, row.DeviceTimeZone, s.Now())
-		if isQuiet && !row.Notification.Urgent && row.Notification.Kind != testKind {
+		if isQuiet && !args.IgnoresQuietHours {
 			heldIDs[end] = append(heldIDs[end], row.Notification.ID)
 		} else {
 			dueRows = append(dueRows, row)

@@ -38,15 +38,20 @@ func (s *Service) UpdateNotificationSettings(ctx context.Context, request api.Up
 			mutedCategories = append(mutedCategories, string(category))
 		}
 	}
+	userID := authz.GetActor(ctx).UserID
 	err := s.Store.SaveNotificationSettings(ctx, db.SaveNotificationSettingsParams{
-		UserID:            authz.GetActor(ctx).UserID,
+		UserID:            userID,
 		MutedCategories:   mutedCategories,
 		MailEnabled:       settings.MailEnabled,
 		QuietHoursEnabled: settings.QuietHours.Enabled,
 		QuietHoursStart:   settings.QuietHours.Start,
 		QuietHoursEnd:     settings.QuietHours.End,
 	})
-	return api.UpdateNotificationSettings200JSONResponse(settings), err
+	if err != nil {
+		return nil, err
+	}
+	s.publishChanges(userID, api.ResourceNotifications)
+	return api.UpdateNotificationSettings200JSONResponse(settings), nil
 }
 
 // mapToggles returns the field of preferences for each category. The category "system" has none.

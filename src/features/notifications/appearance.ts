@@ -1,0 +1,32 @@
+import type { Notification, NotificationCategory } from '@/api/types';
+import type { IconName } from '@/components';
+import type { Tone } from '@/theme';
+
+type Appearance = { icon: IconName; tone: Tone };
+
+export const CATEGORY_APPEARANCES: Record<NotificationCategory, Appearance> = {
+  announcement: { icon: 'megaphone', tone: 'primary' },
+  appointment: { icon: 'calendar', tone: 'accent' },
+  document: { icon: 'document-text', tone: 'primary' },
+  change: { icon: 'swap-horizontal', tone: 'warning' },
+  message: { icon: 'chatbubbles', tone: 'primary' },
+  report: { icon: 'construct', tone: 'warning' },
+  listing: { icon: 'pricetag', tone: 'success' },
+  article: { icon: 'book', tone: 'warning' },
+  system: { icon: 'notifications', tone: 'neutral' },
+};
+
+const KIND_APPEARANCES: Record<string, Appearance> = {
+  'appointment.cancelled': { icon: 'close-circle', tone: 'danger' },
+  'appointment.reminder': { icon: 'alarm', tone: 'accent' },
+  'flag.created': { icon: 'flag', tone: 'danger' },
+  'listing.expired': { icon: 'time', tone: 'neutral' },
+  'listing.expiring': { icon: 'time', tone: 'neutral' },
+  'listing.removed': { icon: 'eye-off', tone: 'danger' },
+};
+
+const URGENT_APPEARANCE: Appearance = { icon: 'warning', tone: 'danger' };
+
+export function getAppearance({ urgent, kind, category }: Notification): Appearance {
+  return urgent ? URGENT_APPEARANCE : (KIND_APPEARANCES[kind] ?? CATEGORY_APPEARANCES[category]);
+}

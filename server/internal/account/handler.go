@@ -2,6 +2,8 @@
 package account
 
 import (
+	"context"
+
 	"foyer/internal/auth"
 	"foyer/internal/jobs"
 	"foyer/internal/services"
@@ -14,4 +16,9 @@ type Handler struct {
 }
 
 // RegisterJobs adds the package's workers and scheduled tasks.
-func (h *Handler) RegisterJobs(*jobs.Runner) {}
+func (h *Handler) RegisterJobs(runner *jobs.Runner) {
+	jobs.AddWorker(runner, h.sendCode)
+	runner.ScheduleTask("delete_expired_email_codes", "13 * * * *", func(ctx context.Context) error {
+		return h.Store.DeleteExpiredEmailCodes(ctx, h.Now())
+	})
+}

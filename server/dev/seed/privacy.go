@@ -1,5 +1,14 @@
 package seed
 
-import "context"
+import (
+	"context"
+	"net/http"
 
-func (s *seeder) createDeletionRequests(context.Context) {}
+	"foyer/internal/api"
+)
+
+func (s *seeder) createDeletionRequests(ctx context.Context) {
+	peter := s.createMember(ctx, "Peter Lindqvist", "peter@foyer.test", s.elmHouse, api.RoleResident, "Garden flat")
+	s.setAge(6 * day)
+	s.sendJSON(ctx, peter, http.MethodPost, "/me/deletion", api.AccountDeletionRequest{Password: s.logins.Password}, nil)
+}

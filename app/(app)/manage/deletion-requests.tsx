@@ -1,0 +1,1 @@
+export { DeletionRequestListScreen as default } from '@/features/privacy/DeletionRequestListScreen';

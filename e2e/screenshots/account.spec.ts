@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import logins from '../../dev/logins.json';
+import { API_URL } from '../support/addresses';
+import { getVisibleText, pressButton } from '../support/phone';
+import { captureScreen } from './captureScreen';
+
+function scrollToHeading(page: Page, name: string) {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+captureScreen('account-profile', { accounts: ['resident', 'propertyManager'], path: '/account' });
+captureScreen('account-password', { accounts: ['resident'], path: '/account/password' });
+captureScreen('account-email', { accounts: ['resident'], path: '/account/email' });
+captureScreen('account-confirm-email', { accounts: ['resident'], path: '/account/confirm-email' });
+captureScreen('account-add-home', { accounts: ['resident'], path: '/account/add-home' });
+captureScreen('account-house-rules', {
+  accounts: ['owner', 'emptyBuildingResident'],
+  path: '/account/house-rules',
+});
+captureScreen('account-forgot-password', { accounts: [null], path: '/forgot-password' });
+captureScreen('account-reset-password', {
+  accounts: [null],
+  path: `/reset-password?email=${logins.accounts.resident}`,
+});
+
+captureScreen('account-settings', {
+  accounts: ['resident'],
+  path: '/account',
+  prepare: (page, t) => scrollToHeading(page, t('account.settings')),
+});
+captureScreen('account-privacy-section', {
+  accounts: ['resident'],
+  path: '/account',
+  prepare: (page, t) => scrollToHeading(page, t('privacy.title')),
+});
+captureScreen('account-name-dialog', {
+  accounts: ['resident'],
+  path: '/account',
+  prepare: (page, t) => pressButton(page, t('account.changeName')),
+});
+captureScreen('account-language-sheet', {
+  accounts: ['resident'],
+  path: '/account',
+  prepare: (page, t) => getVisibleText(page, t('account.language')).click(),
+});
+captureScreen('account-appearance-sheet', {
+  accounts: ['resident'],
+  path: '/account',
+  prepare: (page, t) => getVisibleText(page, t('account.appearance')).click(),
+});
+captureScreen('account-other-devices-dialog', {
+  accounts: ['resident'],
+  path: '/account',
+  prepare: (page, t) => pressButton(page, t('account.otherDevices.action')),
+});
+captureScreen('account-confirm-email-code', {
+  accounts: ['resident'],
+  path: '/account/confirm-email',
+  prepare: (page, t) => pressButton(page, t('account.code.alreadyReceived')),
+});
+captureScreen('account-add-home-preview', {
+  accounts: ['owner'],
+  path: `/account/add-home?code=${logins.codes.valid}`,
+  prepare: (page, t) => pressButton(page, t('common.continue')),
+});
+captureScreen('account-no-membership', {
+  accounts: ['resident'],
+  path: '/',
+  // The response is rewritten, because a removal would change the shared database.
+  async prepare(page, t) {
+    await page.route(`${API_URL}/me`, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), memberships: [] } });
+    });
+    await page.reload();
+    await page.getByRole('heading', { name: t('account.noMembership.title') }).waitFor();
+  },
+});

@@ -1,0 +1,22 @@
+import { pressButton } from '../support/phone';
+import { captureScreen } from './captureScreen';
+
+captureScreen('privacy-information', { accounts: ['resident'], path: '/account/privacy' });
+captureScreen('privacy-delete', {
+  accounts: ['resident', 'propertyManager'],
+  path: '/account/delete',
+});
+captureScreen('privacy-delete-dialog', {
+  accounts: ['resident'],
+  path: '/account/delete',
+  prepare: (page, t) => pressButton(page, t('privacy.deletion.action')),
+});
+captureScreen('privacy-queue', {
+  accounts: ['propertyManager', 'emptyBuildingManager'],
+  path: '/manage/deletion-requests',
+});
+captureScreen('privacy-queue-dialog', {
+  accounts: ['propertyManager'],
+  path: '/manage/deletion-requests',
+  prepare: (page, t) => pressButton(page, t('privacy.queue.action')),
+});

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { revokeOtherSessions } from '@/api/services/account';
+import { ListRow, useConfirm } from '@/components';
+import { showErrorToast, showToast } from '@/hooks/toast';
+
+import { ProfileSection } from './ProfileSection';
+
+export function SecuritySection(): ReactElement {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+
+  async function confirmRevocation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'phone-portrait',
+      title: t('account.otherDevices.question'),
+      message: t('account.otherDevices.message'),
+      confirmLabel: t('auth.signOut'),
+    });
+    if (isConfirmed) {
+      await revokeOtherSessions().then(
+        () => showToast(t('account.otherDevices.done')),
+        showErrorToast,
+      );
+    }
+  }
+
+  return (
+    <ProfileSection title={t('account.security')}>
+      <ListRow
+        icon="mail"
+        tone="warning"
+        title={t('account.changeEmail.action')}
+        onPress={() => router.push('/account/email')}
+      />
+      <ListRow
+        icon="key"
+        tone="warning"
+        title={t('account.changePassword.action')}
+        onPress={() => router.push('/account/password')}
+      />
+      <ListRow
+        icon="phone-portrait"
+        tone="warning"
+        title={t('account.otherDevices.action')}
+        onPress={confirmRevocation}
+      />
+    </ProfileSection>
+  );
+}

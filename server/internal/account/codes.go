@@ -81,11 +81,15 @@ func (h *Handler) sendCode(ctx context.Context, args sendCodeArgs) error {
 	}
 	keyPrefix := "account.mail." + string(args.Purpose)
 	params := i18n.Params{"code": code, "minutes": codeLifetime.Minutes()}
-	return h.Mail.Send(ctx, mail.Message{
+	err = h.Mail.Send(ctx, mail.Message{
 		To:      user.Email,
 		Subject: i18n.Translate(user.Locale, keyPrefix+".subject", nil),
 		Body:    i18n.Translate(user.Locale, keyPrefix+".body", params),
 	})
+	if errors.Is(err, mail.ErrRecipientRejected) {
+		return river.JobCancel(err)
+	}
+	return err
 }
 
 // consumeCode deletes the user's code or refuses it. A rollback leaves the code usable.

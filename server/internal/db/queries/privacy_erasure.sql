@@ -73,10 +73,10 @@ UNION SELECT article_id FROM redacted_articles;
 
 -- name: DeleteErasedNotifications :exec
 -- The params of a notification quote its target. The second condition covers the targets that the
--- user deleted earlier.
+-- user deleted or edited earlier.
 DELETE FROM notifications
 WHERE target_id = ANY (@record_ids::uuid[])
-  OR (actor_id = @user_id::uuid AND (target_type IN ('listing', 'flag') OR params::text ~* @pattern::text));
+  OR (actor_id = @user_id::uuid AND (kind = 'listing.created' OR params::text ~* @pattern::text));
 
 -- name: ListUploadedMediaKeys :many
 SELECT key FROM media WHERE uploader_id = @user_id::uuid;

@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Photo } from '@/hooks/useFormFiles';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
-import { Column } from '../Layout/Layout';
+import { IconButton } from '../IconButton/IconButton';
+import { Column, Row } from '../Layout/Layout';
 import { PhotoGrid } from '../PhotoGrid/PhotoGrid';
 import { Touchable } from '../Touchable/Touchable';
 
@@ -13,7 +15,7 @@ type MessageBubbleProps = PropsWithChildren<{
   text: string;
   photos: Photo[];
   isOwn: boolean;
-  /** Opens the message's menu, on a tap or a long press. */
+  /** Opens the message's menu, on a tap or a long press. Photos without text get a button for it. */
   onOpenMenu?(): void;
 }>;
 
@@ -25,6 +27,7 @@ export function MessageBubble({
   onOpenMenu,
   children,
 }: MessageBubbleProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const bubbleStyle = [styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble];
   const content = (
@@ -43,9 +46,19 @@ export function MessageBubble({
   return (
     <Column gap="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
       {photos.length > 0 && (
-        <View style={styles.photos}>
-          <PhotoGrid photos={photos} />
-        </View>
+        <Row gap="xs" style={[styles.photoRow, isOwn && styles.ownPhotoRow]}>
+          <View style={styles.photos}>
+            <PhotoGrid photos={photos} />
+          </View>
+          {text === '' && onOpenMenu && (
+            <IconButton
+              icon="ellipsis-vertical"
+              label={t('chat.photoActions')}
+              color="muted"
+              onPress={onOpenMenu}
+            />
+          )}
+        </Row>
       )}
       {text !== '' && bubble}
       {children}
@@ -54,6 +67,8 @@ export function MessageBubble({
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
+  photoRow: { alignSelf: 'stretch' },
+  ownPhotoRow: { flexDirection: 'row-reverse' },
   photos: { width: '70%' },
   bubble: {
     maxWidth: '82%',

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ListingContext } from '@/api/types';
+import { Card, Icon, ListRow } from '@/components';
+import { ListingThumbnail } from '@/features/listings/ListingThumbnail';
+import { joinCaption } from '@/i18n/formatters';
+
+/** The listing that a conversation is about. */
+export function ListingContextCard({ listing }: { listing: ListingContext }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={() => router.push(`/listings/${listing.id}`)} style={styles.card}>
+      <ListRow
+        leading={
+          <ListingThumbnail category={listing.category} photoKey={listing.photoKey} size={48} />
+        }
+        title={listing.title}
+        subtitle={joinCaption(t(`listings.kinds.${listing.kind}`), listing.price)}
+        trailing={<Icon name="chevron-forward" size={18} color="secondary" />}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 10 } });

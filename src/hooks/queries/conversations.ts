@@ -1,0 +1,160 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryFilters,
+  QueryKey,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
+
+import { isRefusal } from '@/api/errors';
+import {
+  createConversation,
+  getConversation,
+  listConversations,
+  listRecipients,
+} from '@/api/services/conversations';
+import type {
+  Conversation,
+  ConversationPage,
+  CreateConversationRequest,
+  Recipient,
+} from '@/api/types';
+
+import { showErrorToast } from '../toast';
+import { redactRemovedMessages } from './messages';
+import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
+
+const LIST_KEY = ['conversations', 'list'];
+const DETAIL_KEY = ['conversations', 'detail'];
+
+function getListKey(searchText: string): QueryKey {
+  return [...LIST_KEY, searchText];
+}
+
+function getDetailKey(id: string): QueryKey {
+  return [...DETAIL_KEY, id];
+}
+
+export function useConversations(searchText = ''): PagedQuery<Conversation> {
+  const queryClient = useQueryClient();
+  return usePagedQuery({
+    queryKey: getListKey(searchText),
+    async fetchPage(cursor) {
+      const page = await listConversations({ q: searchText || undefined, cursor });
+      page.items.forEach((conversation) => redactRemovedMessages(queryClient, conversation));
+      return page;
+    },
+    offlinePriority: searchText ? undefined : 'high',
+  });
+}
+
+export function useConversation(id: string): UseQueryResult<Conversation> {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getDetailKey(id),
+    async queryFn() {
+      const conversation = await getConversation(id);
+      redactRemovedMessages(queryClient, conversation);
+      return conversation;
+    },
+    initialData: () => findListItem<Conversation>(queryClient, LIST_KEY, id),
+    initialDataUpdatedAt: 0,
+    meta: { offlinePriority: 'normal' },
+  });
+}
+
+export function useRecipients(searchText: string): PagedQuery<Recipient> {
+  return usePagedQuery({
+    queryKey: ['buildings', 'recipients', searchText],
+    fetchPage: (cursor) => listRecipients({ q: searchText || undefined, cursor }),
+    offlinePriority: searchText ? undefined : 'low',
+  });
+}
+
+/** Gets or creates the conversation with a member. Without a connection it uses the cached one. */
+export function useStartConversation(): UseMutationResult<
+  Conversation,
+  unknown,
+  CreateConversationRequest
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (request) =>
+      createConversation(request).catch((error: unknown) => {
+        const cached = queryClient
+          .getQueryData<InfiniteData<ConversationPage>>(getListKey(''))
+          ?.pages.flatMap((page) => page.items)
+          .find(({ peer }) => peer.id === request.recipientId);
+        if (!cached || isRefusal(error)) {
+          throw error;
+        }
+        return cached;
+      }),
+    onSuccess: (conversation) =>
+      queryClient.setQueryData(getDetailKey(conversation.id), conversation),
+    onError: showErrorToast,
+  });
+}
+
+export function refetchConversationList(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+}
+
+export function refetchConversationDetails(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: DETAIL_KEY });
+}
+
+export function clearUnreadCount(queryClient: QueryClient, id: string): void {
+  updateListItem<Conversation>(queryClient, LIST_KEY, id, { unreadCount: 0 });
+}
+
+/** Applies a receipt of the peer. Receipts can arrive out of order, so a marker only advances. */
+export function advancePeerMarker(
+  queryClient: QueryClient,
+  id: string,
+  marker: 'peerDeliveredSequence' | 'peerReadSequence',
+  sequence: number,
+): void {
+  const listItem = findListItem<Conversation>(queryClient, LIST_KEY, id);
+  if (listItem && listItem[marker] < sequence) {
+    updateListItem<Conversation>(queryClient, LIST_KEY, id, { [marker]: sequence });
+  }
+  queryClient.setQueryData<Conversation>(getDetailKey(id), (detail) =>
+    detail && detail[marker] < sequence ? { ...detail, [marker]: sequence } : undefined,
+  );
+  // A running fetch may predate the receipt, and a write marks an outdated query as fresh.
+  for (const queryKey of [LIST_KEY, getDetailKey(id)]) {
+    void queryClient.invalidateQueries({
+      queryKey,
+      predicate: (query) => query.state.fetchStatus === 'fetching' || !query.isActive(),
+    });
+  }
+}
+
+/**
+ * Fetches the queries that are still loading their first data once more. Their responses may
+ * predate a socket event, and an invalidation restarts only the fetch of a query that has data.
+ */
+export async function repeatInitialFetches(queryClient: QueryClient): Promise<void> {
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    queryKey: ['conversations'],
+    fetchStatus: 'fetching',
+    predicate: (query) => query.state.data === undefined,
+  });
+  const filters: QueryFilters = { predicate: (query) => loadingQueries.includes(query) };
+  await queryClient.refetchQueries(filters, { cancelRefetch: false });
+  await queryClient.invalidateQueries(filters);
+}
+
+/** Removes the cached details and messages of closed chats whose id is not in `retainedIds`. */
+export function evictConversations(queryClient: QueryClient, retainedIds: string[]): void {
+  for (const scope of ['detail', 'messages']) {
+    queryClient.removeQueries({
+      queryKey: ['conversations', scope],
+      type: 'inactive',
+      predicate: ({ queryKey }) => !retainedIds.includes(String(queryKey.at(-1))),
+    });
+  }
+}

@@ -78,14 +78,14 @@ SELECT u.id AS user_id, a.id, a.version, a.audience, a.topic, a.cover_key, a.rep
   EXISTS (SELECT FROM article_bookmarks b WHERE b.user_id = u.id AND b.article_id = a.id) AS is_saved
 FROM users u
 CROSS JOIN articles a
-JOIN article_translations t ON t.article_id = a.id
-WHERE EXISTS (SELECT FROM article_readers r WHERE r.article_id = a.id AND r.user_id = u.id)
-  AND t.locale = (
-    SELECT p.locale FROM article_translations p
-    WHERE p.article_id = a.id
-    ORDER BY p.locale <> u.locale
-    LIMIT 1
-  );
+CROSS JOIN LATERAL (
+  SELECT p.locale, p.title, p.summary, p.reading_minutes FROM article_translations p
+  WHERE p.article_id = a.id
+  ORDER BY p.locale <> u.locale
+  LIMIT 1
+) t
+-- With EXISTS the planner joins all readable articles first, and loses the index order.
+WHERE (SELECT true FROM article_readers r WHERE r.article_id = a.id AND r.user_id = u.id LIMIT 1);
 
 -- Has rows for property managers only.
 CREATE VIEW managed_article_summaries AS

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
@@ -82,4 +83,30 @@ func TestRepublishingRefreshesFeedsWithoutSecondNotification(t *testing.T) {
 
 	assert.Contains(t, servertest.WaitForEvent[api.ChangedEvent](socket, "changed").Resources, api.ResourceArticles)
 	assert.Equal(t, publishedKinds, f.resident.ListNotificationKinds())
+}
+
+func TestNotificationNamesArticleInLanguageOfReader(t *testing.T) {
+	f := createFixture(t)
+	germanResident := f.createGermanResident(t)
+	f.createArticle("Moving")
+	f.createArticle("Airing", withGerman)
+	f.RunJobs()
+
+	assert.Equal(t, []string{"New advice: Airing", "New advice: Moving"}, listNotificationTexts(f.resident))
+	assert.Equal(t, []string{"Neu im Ratgeber: Richtig lüften", "Neu im Ratgeber: Moving"}, listNotificationTexts(germanResident))
+}
+
+func TestUnpublishingHidesNotification(t *testing.T) {
+	f := createFixture(t)
+	article := f.createArticle("Airing")
+	f.RunJobs()
+
+	f.setPublishedAt(article, nil)
+
+	assert.Empty(t, listNotificationTexts(f.resident))
+}
+
+func listNotificationTexts(member *servertest.Member) []string {
+	page := servertest.Decode[api.NotificationPage](member.Get("/notifications"))
+	return lo.Map(page.Items, func(item api.Notification, _ int) string { return item.Title + ": " + item.Body })
 }

@@ -49,12 +49,12 @@ func TestSearchMatchesWordBeginningsInVisibleText(t *testing.T) {
 	assert.Empty(t, listTitles(f.resident, "/articles?q=%26%21"))
 }
 
-func TestSearchUsesLanguageOfReader(t *testing.T) {
+func TestSearchMatchesEitherLanguage(t *testing.T) {
 	f := createFixture(t)
 	f.createArticle("Airing", withGerman)
 
 	assert.Equal(t, []string{"Richtig lüften"}, listTitles(f.createGermanResident(t), "/articles?q=luft"))
-	assert.Empty(t, listTitles(f.resident, "/articles?q=luft"))
+	assert.Equal(t, []string{"Airing"}, listTitles(f.resident, "/articles?q=luft"))
 }
 
 func TestGetArticlePrefersLanguageOfReader(t *testing.T) {

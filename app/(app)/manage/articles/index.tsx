@@ -1,0 +1,1 @@
+export { ManagedArticleListScreen as default } from '@/features/articles/ManagedArticleListScreen';

@@ -1,0 +1,1 @@
+export { ArticleTemplatesScreen as default } from '@/features/articles/ArticleTemplatesScreen';

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openArticle(id: string): void {
+  router.push(`/articles/${id}`);
+}

@@ -3,6 +3,8 @@ import type { ParseKeys, TFunction } from 'i18next';
 
 import type { Problem } from '@/api/types';
 
+import { API_URL } from '../support/addresses';
+import type { SeededAccount } from '../support/api';
 import { setAirplaneMode } from '../support/phone';
 import { captureScreen } from './captureScreen';
 
@@ -36,12 +38,7 @@ const createReaderStep =
     await page.getByRole('heading', { name: t('articles.related') }).waitFor();
   };
 
-function captureSteps(
-  name: string,
-  account: 'resident' | 'owner' | 'propertyManager',
-  path: string,
-  ...steps: Step[]
-): void {
+function captureSteps(name: string, account: SeededAccount, path: string, ...steps: Step[]): void {
   captureScreen(`articles-${name}`, {
     accounts: [account],
     path,
@@ -77,8 +74,19 @@ const causeConflict: Step = async (page, t) => {
   await page.route('**/articles/*', (route) =>
     route.request().method() === 'PUT' ? route.fulfill({ status: 409, json }) : route.fallback(),
   );
-  await page.getByLabel(t('articles.editor.title'), { exact: true }).press('Delete');
+  await page
+    .getByLabel(t('articles.editor.title'), { exact: true })
+    .fill(t('articles.topics.ownership'));
   await page.getByText(t('articles.conflict.detail')).waitFor();
+};
+
+// Articles are company-wide, so even the empty building has the seeded ones.
+const hideArticles: Step = async (page) => {
+  await page.route(`${API_URL}/articles{,/**}`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.reload();
+  await page.getByRole('searchbox').waitFor();
 };
 
 const openAiring = createReaderStep(
@@ -91,6 +99,7 @@ captureScreen('articles-feed', {
   accounts: ['resident', 'owner', 'propertyManager'],
   path: '/advice',
 });
+captureSteps('feed-empty', 'emptyBuildingResident', '/advice', hideArticles);
 captureSteps('feed-rows', 'owner', '/advice', createScrollStep(2000));
 captureSteps('feed-saved-empty', 'owner', '/advice', createOptionStep('articles.saved'));
 captureSteps(

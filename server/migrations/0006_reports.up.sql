@@ -91,12 +91,6 @@ FROM report_comments c
 JOIN report_readers r ON r.report_id = c.report_id
 WHERE r.is_staff OR NOT c.internal;
 
-CREATE VIEW shared_report_readers AS
-SELECT r.id AS report_id, m.user_id
-FROM reports r
-JOIN memberships m ON m.building_id = r.building_id
-WHERE r.shared_at IS NOT NULL;
-
 -- The reporter of a shared report and its subscribers who still belong to the building.
 CREATE FUNCTION count_affected_members(report uuid, building uuid, shared_at timestamptz)
 RETURNS integer LANGUAGE plpgsql STABLE AS $$
@@ -138,4 +132,8 @@ SELECT u.id AS viewer_id, r.id, r.building_id, r.shared_title::text AS title, r.
   (r.reporter_id IS NOT DISTINCT FROM u.id)::boolean AS own
 FROM reports r
 JOIN users u
-  ON EXISTS (SELECT FROM shared_report_readers v WHERE v.report_id = r.id AND v.user_id = u.id);
+  ON EXISTS (SELECT FROM memberships m WHERE m.user_id = u.id AND m.building_id = r.building_id)
+WHERE r.shared_at IS NOT NULL;
+
+CREATE VIEW shared_report_readers AS
+SELECT id AS report_id, viewer_id AS user_id FROM shared_report_cards;

@@ -1,14 +1,30 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { sendRequest } from '@/api/client';
+import { isRefusal } from '@/api/errors';
+import { changeReportStatus, createReport, createReportComment } from '@/api/services/reports';
+import { cacheComment, cacheNewReport, cacheReport, refetchReports } from '@/hooks/queries/reports';
 import type { OutboxSenders } from '@/redux/outboxWorker';
 
-export function createReportSenders(_queryClient: QueryClient): Omit<OutboxSenders, 'sendMessage'> {
+export function createReportSenders(queryClient: QueryClient): Omit<OutboxSenders, 'sendMessage'> {
   return {
-    createReport: (data) => sendRequest({ method: 'POST', url: '/reports', data }),
-    createReportComment: ({ reportId, ...data }) =>
-      sendRequest({ method: 'POST', url: `/reports/${reportId}/comments`, data }),
-    changeReportStatus: ({ reportId, ...data }) =>
-      sendRequest({ method: 'POST', url: `/reports/${reportId}/status`, data }),
+    createReport: async (request) => cacheNewReport(queryClient, await createReport(request)),
+
+    createReportComment: async ({ reportId, ...request }) =>
+      cacheComment(queryClient, await createReportComment(reportId, request)),
+
+    async changeReportStatus({ reportId, clientId, status, expectedStatus, note }) {
+      try {
+        cacheReport(
+          queryClient,
+          await changeReportStatus(reportId, { clientId, status, expectedStatus, note }),
+        );
+      } catch (error) {
+        // A conflict shows that the cached status is out of date.
+        if (isRefusal(error)) {
+          void refetchReports(queryClient);
+        }
+        throw error;
+      }
+    },
   };
 }

@@ -1,0 +1,1 @@
+export { SharedReportScreen as default } from '@/features/reports/SharedReportScreen';

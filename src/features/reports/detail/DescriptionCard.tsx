@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { AppText, Card, PhotoGrid, Row } from '@/components';
+import type { Photo } from '@/hooks/useFormFiles';
+import { formatDateTime } from '@/i18n/formatters';
+
+import type { DisplayedStatus } from '../appearance';
+import { StatusBadges } from '../status/StatusBadges';
+
+type DescriptionCardProps = {
+  status: DisplayedStatus;
+  urgent?: boolean;
+  description: string;
+  photos: Photo[];
+  createdAt: string;
+};
+
+export function DescriptionCard({
+  status,
+  urgent,
+  description,
+  photos,
+  createdAt,
+}: DescriptionCardProps): ReactElement {
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Row wrap>
+          <StatusBadges status={status} urgent={urgent} />
+        </Row>
+        <AppText variant="caption" color="muted">
+          {formatDateTime(createdAt)}
+        </AppText>
+      </Row>
+      <AppText variant="reading" selectable>
+        {description}
+      </AppText>
+      <PhotoGrid photos={photos} />
+    </Card>
+  );
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { Controller, useController, type DefaultValues } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -24,14 +24,16 @@ import { photoSchema, useUploadPhotos } from '@/hooks/useFormFiles';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema } from '@/utils/validation';
 
-import { CATEGORY_APPEARANCE, KINDS_IN_DISPLAY_ORDER } from './appearance';
+import { KINDS_IN_DISPLAY_ORDER } from './appearance';
 
 const LIMITS = limits.CreateListingRequest;
 
+const categorySchema = z.enum(listingCategoryValues);
 const listingSchema = z.object({
   clientId: z.string(),
   kind: z.enum(listingKindValues),
-  category: z.enum(listingCategoryValues, 'choice_required'),
+  // Null until chosen, because react-hook-form cannot reset a field to undefined.
+  category: categorySchema.nullable().refine(Boolean, 'choice_required'),
   title: createTextSchema(LIMITS.title),
   body: createTextSchema(LIMITS.body),
   price: createTextSchema(LIMITS.price),
@@ -46,7 +48,7 @@ type ListingFormProps = {
   hint: string;
   submitLabel: string;
   draftKey: string;
-  initialValues: DefaultValues<ListingValues>;
+  initialValues: Omit<ListingValues, 'clientId'>;
   saveListing(content: UpdateListingRequest, clientId: string): Promise<Listing>;
   onSaved(listing: Listing): void;
 };
@@ -72,7 +74,11 @@ export function ListingForm({
   const { field: kind } = useController({ control, name: 'kind' });
   const submission = useSubmit(draft.form, async ({ clientId, photos, ...content }) => {
     const listing = await saveListing(
-      { ...content, photoKeys: await uploadPhotos(photos) },
+      {
+        ...content,
+        category: categorySchema.parse(content.category),
+        photoKeys: await uploadPhotos(photos),
+      },
       clientId,
     );
     cacheListing(listing);
@@ -108,7 +114,6 @@ export function ListingForm({
                 options={listingCategoryValues.map((value) => ({
                   value,
                   label: t(`listings.categories.${value}`),
-                  icon: CATEGORY_APPEARANCE[value].icon,
                 }))}
                 value={field.value}
                 onChange={field.onChange}

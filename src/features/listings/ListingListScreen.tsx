@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { listingCategoryValues } from '@/api/generated/schema';
 import type { ListingCategory, ListingKind } from '@/api/types';
-import { ChipGroup, Column, Row, SegmentedControl, TabListScreen, type Option } from '@/components';
+import { ChipGroup, SegmentedControl, TabListScreen, type Option } from '@/components';
 import { useListings } from '@/hooks/queries/listings';
 import { useActiveBuilding } from '@/hooks/useMemberBuildings';
 
 import { KINDS_IN_DISPLAY_ORDER } from './appearance';
 import { ListingCard } from './ListingCard';
 import { SubscriptionCard } from './SubscriptionCard';
-import { SubscriptionsButton } from './SubscriptionsButton';
+import { SubscriptionSettings } from './SubscriptionSettings';
 
 type Segment = 'all' | ListingKind | 'mine';
 
@@ -64,21 +64,17 @@ export function ListingListScreen(): ReactElement {
         value={segment}
         onChange={setSegment}
       />
-      <Row gap="lg">
-        <Column fill>
-          <ChipGroup
-            label={t('listings.form.category')}
-            options={listingCategoryValues.map((value) => ({
-              value,
-              label: t(`listings.categories.${value}`),
-            }))}
-            value={category}
-            onChange={(value) => setCategory(value === category ? undefined : value)}
-          />
-        </Column>
-        <SubscriptionsButton />
-      </Row>
+      <ChipGroup
+        label={t('listings.form.category')}
+        options={listingCategoryValues.map((value) => ({
+          value,
+          label: t(`listings.categories.${value}`),
+        }))}
+        value={category}
+        onChange={(value) => setCategory(value === category ? undefined : value)}
+      />
       {kind && category && <SubscriptionCard topic={{ kind, category }} />}
+      {(segment === 'mine' || (segment === 'all' && category)) && <SubscriptionSettings />}
     </TabListScreen>
   );
 }

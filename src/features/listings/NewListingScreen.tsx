@@ -10,6 +10,7 @@ import { useListingSubscriptions } from '@/hooks/queries/listingSubscriptions';
 import { showToast } from '@/hooks/toast';
 import { useActiveBuilding } from '@/hooks/useMemberBuildings';
 
+import { formatTopic } from './appearance';
 import { ListingForm } from './ListingForm';
 import { getMatchingTopic } from './listingRules';
 
@@ -33,7 +34,7 @@ export function NewListingScreen(): ReactElement {
       tone: 'success',
       title: t('listings.posted'),
       message: t(`listings.follow.suggestion.${topic.kind}`, {
-        topicName: t(`listings.topics.${topic.kind}.${topic.category}`),
+        topicName: formatTopic(topic),
       }),
       confirmLabel: t('listings.follow.confirm'),
       cancelLabel: t('common.notNow'),
@@ -53,7 +54,7 @@ export function NewListingScreen(): ReactElement {
       draftKey={`listing:new:${building.id}`}
       initialValues={{
         kind: params.kind === 'wanted' ? 'wanted' : 'offered',
-        category: listingCategoryValues.find((value) => value === params.category),
+        category: listingCategoryValues.find((value) => value === params.category) ?? null,
         title: '',
         body: '',
         price: '',

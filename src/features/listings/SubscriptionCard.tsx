@@ -5,14 +5,15 @@ import type { ListingSubscription } from '@/api/types';
 import { Card, SwitchRow } from '@/components';
 import { useListingSubscriptions } from '@/hooks/queries/listingSubscriptions';
 
+import { formatTopic } from './appearance';
+
 export function SubscriptionCard({ topic }: { topic: ListingSubscription }): ReactElement {
   const { t } = useTranslation();
   const { isSubscribed, setSubscribed } = useListingSubscriptions();
-  const topicName = t(`listings.topics.${topic.kind}.${topic.category}`);
   return (
     <Card>
       <SwitchRow
-        title={t('listings.follow.topic', { topicName })}
+        title={t('listings.follow.topic', { topicName: formatTopic(topic) })}
         subtitle={t('listings.follow.hint')}
         value={isSubscribed(topic)}
         onChange={(subscribed) => setSubscribed(topic, subscribed)}

@@ -1,5 +1,6 @@
-import type { ListingCategory, ListingKind } from '@/api/types';
+import type { ListingCategory, ListingKind, ListingSubscription } from '@/api/types';
 import type { IconName } from '@/components';
+import { i18n } from '@/i18n';
 import type { Tone } from '@/theme';
 
 export const KINDS_IN_DISPLAY_ORDER: ListingKind[] = ['offered', 'wanted'];
@@ -7,8 +8,13 @@ export const KINDS_IN_DISPLAY_ORDER: ListingKind[] = ['offered', 'wanted'];
 export const KIND_TONES: Record<ListingKind, Tone> = { offered: 'success', wanted: 'accent' };
 
 export const CATEGORY_APPEARANCE: Record<ListingCategory, { icon: IconName; tone: Tone }> = {
-  services: { icon: 'hand-left', tone: 'accent' },
+  services: { icon: 'people', tone: 'accent' },
   parking: { icon: 'car', tone: 'primary' },
   items: { icon: 'cube', tone: 'success' },
   other: { icon: 'sparkles', tone: 'warning' },
 };
+
+/** "Offered parking" */
+export function formatTopic({ kind, category }: ListingSubscription): string {
+  return i18n.t(`listings.topics.${kind}.${category}`);
+}

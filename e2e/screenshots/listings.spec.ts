@@ -40,7 +40,10 @@ captureScreen('listings-category', {
 captureScreen('listings-subscriptions', {
   accounts: ['resident'],
   path,
-  prepare: (page, t) => pressButton(page, t('listings.follow.title')),
+  async prepare(page, t) {
+    await selectOption(page, t('listings.mine'));
+    await pressButton(page, new RegExp(t('listings.follow.title')));
+  },
 });
 
 captureScreen('listings-new', { accounts: ['resident'], path: '/listings/new' });

@@ -65,7 +65,7 @@ export function ArticleDetailFields({
             <Chip
               key={category}
               role="checkbox"
-              label={t(`articles.editor.categoryNames.${category}`)}
+              label={t(`reports.categories.${category}`)}
               selected={categories.value.includes(category)}
               onPress={() => categories.onChange(xor(categories.value, [category]))}
             />

@@ -79,3 +79,17 @@ captureScreen('account-no-membership', {
     await page.getByRole('heading', { name: t('account.noMembership.title') }).waitFor();
   },
 });
+captureScreen('account-reset-password-invitation', {
+  accounts: [null],
+  path: `/reset-password?email=${logins.accounts.resident}`,
+  async prepare(page, t) {
+    const reason = 'invitation_code_required';
+    const json = { status: 422, reason, errors: [{ field: 'invitationCode', reason }] };
+    await page.route(`${API_URL}/auth/password-reset/confirm`, (route) =>
+      route.fulfill({ status: json.status, json }),
+    );
+    await page.getByLabel(t('account.code.label')).fill('K7MQ4TXZ');
+    await page.getByLabel(t('account.newPassword')).fill(logins.password);
+    await pressButton(page, t('account.reset.action'));
+  },
+});

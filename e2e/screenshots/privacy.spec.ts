@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { pressButton } from '../support/phone';
 import { captureScreen } from './captureScreen';
 
@@ -19,4 +20,13 @@ captureScreen('privacy-queue-dialog', {
   accounts: ['propertyManager'],
   path: '/manage/deletion-requests',
   prepare: (page, t) => pressButton(page, t('privacy.queue.action')),
+});
+
+const deletionPageUrl = `${API_URL}/delete-account`;
+
+captureScreen('privacy-web-deletion', { accounts: [null], path: deletionPageUrl });
+captureScreen('privacy-web-information', {
+  accounts: [null],
+  path: deletionPageUrl,
+  prepare: (page) => page.getByRole('link').click(),
 });

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Button, Card, Column, ListRow, StreetIllustration } from '@/components';
+import { AppText, Button, Card, Column, ListRow, Logo, StreetIllustration } from '@/components';
 import { useSignOut } from '@/features/auth/useSignOut';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { brandColors, createStyles, radius, sizes, spacing } from '@/theme';
 
-const STREET_HEIGHT = 170;
+const STREET_HEIGHT = 150;
 
 export function NoMembershipScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,14 +17,17 @@ export function NoMembershipScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { email } = useCurrentUser();
   const confirmSignOut = useSignOut();
-  const headerSize = { minHeight: insets.top + STREET_HEIGHT };
+  const headerInset = { paddingTop: insets.top + spacing.lg };
   const safeArea = { paddingBottom: insets.bottom + spacing.xxl };
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
-      <View style={[styles.header, headerSize]}>
+      <Column align="center" justify="center" style={[styles.header, headerInset]}>
         <StreetIllustration streetHeight={STREET_HEIGHT} />
-      </View>
+        <Column>
+          <Logo size={64} />
+        </Column>
+      </Column>
       <Column gap="lg" style={[styles.content, safeArea]}>
         <Column gap="xs">
           <AppText role="heading" variant="headline" align="center">
@@ -63,6 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
   header: {
     flexGrow: 1,
     overflow: 'hidden',
+    paddingBottom: STREET_HEIGHT + spacing.lg,
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
     backgroundColor: brandColors.navy,

@@ -47,14 +47,18 @@ func main() {
 }
 
 func runWithDatabase(ctx context.Context) error {
-	pool, err := openDatabase(ctx, *isTemporary)
+	database, err := selectDatabase(*isTemporary)
+	if err != nil {
+		return err
+	}
+	pool, err := openDatabase(ctx, database)
 	if err != nil {
 		return err
 	}
 	err = runServer(ctx, pool)
 	pool.Close()
 	if *isTemporary {
-		return errors.Join(err, dropDatabase(context.WithoutCancel(ctx), pool))
+		return errors.Join(err, database.Drop(context.WithoutCancel(ctx)))
 	}
 	return err
 }

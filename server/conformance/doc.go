@@ -1,0 +1,2 @@
+// Package conformance holds the tests that cover every operation of the OpenAPI document.
+package conformance

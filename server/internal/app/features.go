@@ -42,7 +42,6 @@ type (
 
 // features implements api.StrictServerInterface through the methods of its embedded handlers.
 type features struct {
-	pendingOperations
 	*accountHandler
 	*articlesHandler
 	*authHandler
@@ -97,7 +96,7 @@ func (f *features) registerJobs(runner *jobs.Runner) {
 
 func (f *features) createRouter(shared *services.Services) *routing.Router {
 	router := routing.NewRouter(f.Authenticate)
-	strictHandler := api.NewStrictHandlerWithOptions(f, []api.StrictMiddlewareFunc{refusePendingOperation}, api.StrictHTTPServerOptions{
+	strictHandler := api.NewStrictHandlerWithOptions(f, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingProblem,
 		ResponseErrorHandlerFunc: apperr.WriteProblem,
 	})

@@ -12,6 +12,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -28,12 +29,27 @@ const maxFullyValidatedBodyBytes = 32 << 10
 // GetDocument returns the parsed OpenAPI document.
 var GetDocument = sync.OnceValue(func() *openapi3.T {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("date", createTimeValidator(time.DateOnly))
+	openapi3.DefineStringFormatValidator("date-time", createTimeValidator(time.RFC3339))
 	document, err := openapi3.NewLoader().LoadFromData(source.Document)
 	if err != nil {
 		panic(fmt.Errorf("parse openapi.yaml: %w", err))
 	}
 	return document
 })
+
+// createTimeValidator also limits the year, because a stored instant whose year leaves four digits
+// in another time zone could not be encoded again.
+func createTimeValidator(layout string) openapi3.StringFormatValidator {
+	const minYear, maxYear = 1970, 2999
+	return openapi3.NewCallbackValidator(func(text string) error {
+		instant, err := time.Parse(layout, text)
+		if err == nil && (instant.Year() < minYear || instant.Year() > maxYear) {
+			return fmt.Errorf("year %d is not between %d and %d", instant.Year(), minYear, maxYear)
+		}
+		return err
+	})
+}
 
 // MustFindRoute returns the operation for a method and a path template such as "/reports/{id}".
 func MustFindRoute(method, pathTemplate string) *routers.Route {

@@ -1,14 +1,12 @@
 import type { Notification, NotificationCategory } from '@/api/types';
 import type { IconName } from '@/components';
+import { NOTICE_TYPE_APPEARANCES } from '@/features/notices/NoticeBadges';
 import type { Tone } from '@/theme';
 
 type Appearance = { icon: IconName; tone: Tone };
 
 export const CATEGORY_APPEARANCES: Record<NotificationCategory, Appearance> = {
-  announcement: { icon: 'megaphone', tone: 'primary' },
-  appointment: { icon: 'calendar', tone: 'accent' },
-  document: { icon: 'document-text', tone: 'primary' },
-  change: { icon: 'swap-horizontal', tone: 'warning' },
+  ...NOTICE_TYPE_APPEARANCES,
   message: { icon: 'chatbubbles', tone: 'primary' },
   report: { icon: 'construct', tone: 'warning' },
   listing: { icon: 'pricetag', tone: 'success' },
@@ -19,6 +17,7 @@ export const CATEGORY_APPEARANCES: Record<NotificationCategory, Appearance> = {
 const KIND_APPEARANCES: Record<string, Appearance> = {
   'appointment.cancelled': { icon: 'close-circle', tone: 'danger' },
   'appointment.reminder': { icon: 'alarm', tone: 'accent' },
+  'deletion.requested': { icon: 'person-remove', tone: 'danger' },
   'flag.created': { icon: 'flag', tone: 'danger' },
   'listing.expired': { icon: 'time', tone: 'neutral' },
   'listing.expiring': { icon: 'time', tone: 'neutral' },

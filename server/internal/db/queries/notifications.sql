@@ -51,12 +51,16 @@ WHERE user_id = @user_id AND read_at IS NULL
   );
 
 -- name: GetUnreadCounts :one
+-- Like the board, it applies the rule of notice_readers once per building and not once per notice.
 SELECT list_unread_categories(@user_id::uuid, @now::timestamptz)::text[] AS unread_categories,
   (
-    SELECT count(*) FROM notices n
-    WHERE n.building_id IN (SELECT m.building_id FROM memberships m WHERE m.user_id = @user_id::uuid)
-      AND n.published_at <= @now::timestamptz
-      AND EXISTS (SELECT FROM notice_readers v WHERE v.notice_id = n.id AND v.user_id = @user_id::uuid)
+    SELECT count(*)
+    FROM (
+      SELECT m.building_id, bool_or(m.role <> 'resident') AS includes_owner_notices
+      FROM memberships m WHERE m.user_id = @user_id::uuid GROUP BY m.building_id
+    ) board
+    JOIN notices n ON n.building_id = board.building_id
+    WHERE (n.audience = 'all' OR board.includes_owner_notices) AND n.published_at <= @now::timestamptz
       AND NOT EXISTS (SELECT FROM notice_reads r WHERE r.notice_id = n.id AND r.user_id = @user_id::uuid)
   )::integer AS notice_count,
   (

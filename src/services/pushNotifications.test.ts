@@ -5,9 +5,22 @@ import { createPushData } from '@test/fixtures/notifications';
 
 import { nativePushNotifications } from './pushNotifications';
 
-// jest-expo imitates Expo Go, in which the library warns on import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+// An automatic mock would load the library, whose Android modules jest-expo does not provide.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 'default', HIGH: 'high' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const library = jest.mocked(Notifications);
 // The adapter sets the handler on import, before Jest clears the recorded calls.
@@ -20,7 +33,7 @@ function createDeliveredPush(data: object | null, identifier = 'push-1') {
 function createTap(data: object | null): Notifications.NotificationResponse {
   return {
     notification: createDeliveredPush(data),
-    actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER,
+    actionIdentifier: 'default',
   };
 }
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Report } from '@/api/types';
 import { OfflineBanner } from '@/components';
@@ -21,7 +20,6 @@ import { ReportLinks } from './ReportLinks';
 
 /** Everything above a report's comments. */
 export function ReportOverview({ report }: { report: Report }): ReactElement {
-  const { t } = useTranslation();
   const building = useMemberBuilding(report.buildingId);
   const isReporter = report.reporterId === useCurrentUser().id;
   const [isSharing, setIsSharing] = useState(false);

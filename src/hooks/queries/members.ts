@@ -1,14 +1,38 @@
-import { listMembers } from '@/api/services/members';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  assignStaff,
+  getMember,
+  listMembers,
+  recordMoveOut,
+  removeMember,
+} from '@/api/services/members';
 import type { Member, QueryParams } from '@/api/types';
 
-import { usePagedQuery, type PagedQuery } from './pagination';
+import { createBuildingWriteHook } from './buildingWrites';
+import { findListItem, usePagedQuery, type PagedQuery } from './pagination';
+
+const listKey = ['buildings', 'members'];
 
 export function useMembers(
   buildingId: string,
   filters: QueryParams<'listMembers'>,
 ): PagedQuery<Member> {
   return usePagedQuery({
-    queryKey: ['buildings', 'members', buildingId, filters],
+    queryKey: [...listKey, buildingId, filters],
     fetchPage: (cursor) => listMembers(buildingId, { ...filters, cursor }),
   });
 }
+
+export function useMember(membershipId: string): UseQueryResult<Member> {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: ['buildings', 'member', membershipId],
+    queryFn: () => getMember(membershipId),
+    placeholderData: () => findListItem<Member>(queryClient, listKey, membershipId),
+  });
+}
+
+export const useAssignStaff = createBuildingWriteHook(assignStaff);
+export const useRemoveMember = createBuildingWriteHook(removeMember);
+export const useRecordMoveOut = createBuildingWriteHook(recordMoveOut);

@@ -1,0 +1,1 @@
+export { BuildingFormScreen as default } from '@/features/buildings/form/BuildingFormScreen';

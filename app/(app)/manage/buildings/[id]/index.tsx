@@ -1,0 +1,1 @@
+export { BuildingDetailScreen as default } from '@/features/buildings/BuildingDetailScreen';

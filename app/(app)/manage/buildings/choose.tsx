@@ -1,0 +1,1 @@
+export { BuildingPickerScreen as default } from '@/features/buildings/BuildingPickerScreen';

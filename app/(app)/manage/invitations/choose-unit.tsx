@@ -1,0 +1,1 @@
+export { UnitPickerScreen as default } from '@/features/buildings/invitations/UnitPickerScreen';

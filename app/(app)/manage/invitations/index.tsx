@@ -1,0 +1,1 @@
+export { InvitationListScreen as default } from '@/features/buildings/invitations/InvitationListScreen';

@@ -1,0 +1,1 @@
+export { StaffAssignmentScreen as default } from '@/features/buildings/members/StaffAssignmentScreen';

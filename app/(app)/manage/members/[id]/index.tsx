@@ -1,0 +1,1 @@
+export { MemberDetailScreen as default } from '@/features/buildings/members/MemberDetailScreen';

@@ -1,0 +1,1 @@
+export { MemberListScreen as default } from '@/features/buildings/members/MemberListScreen';

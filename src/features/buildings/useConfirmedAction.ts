@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useConfirm, type DialogContent } from '@/components';
+import { showToast } from '@/hooks/toast';
+
+type Action = DialogContent & { successMessage: string; run(): Promise<unknown> };
+
+export type ConfirmedAction = {
+  confirmAndRun(action: Action): Promise<void>;
+  isPending: boolean;
+  /** The refusal of the last action, for an ErrorBanner. */
+  error: unknown;
+};
+
+/** Asks before a destructive action, runs it, and confirms it with a toast. */
+export function useConfirmedAction(onError?: (error: unknown) => void): ConfirmedAction {
+  const requestConfirmation = useConfirm();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (action: Action) => action.run(),
+    onSuccess: (_result, { successMessage }) => showToast(successMessage),
+    onError,
+  });
+
+  async function confirmAndRun(action: Action): Promise<void> {
+    if (await requestConfirmation({ tone: 'danger', ...action })) {
+      mutate(action);
+    }
+  }
+
+  return { confirmAndRun, isPending, error };
+}

@@ -12,7 +12,7 @@ type Handler struct {
 	*services.Services
 }
 
-// RegisterJobs adds the package's workers and scheduled tasks.
+// RegisterJobs adds nothing: the media package deletes unattached and removed files.
 func (h *Handler) RegisterJobs(*jobs.Runner) {}
 
 // RegisterRoutes adds the handlers that the generated server does not register.

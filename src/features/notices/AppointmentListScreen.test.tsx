@@ -10,7 +10,8 @@ const stubs = { 'GET /appointments': createPage([createAppointment()]) };
 
 it('shows when an appointment is and opens its notice', async () => {
   await renderScreen(AppointmentListScreen, { stubs });
-  expect(screen.getByText('Tuesday, 10:00–12:00')).toBeVisible();
+  expect(screen.getByText('Tuesday,')).toBeVisible();
+  expect(screen.getByText('10:00–12:00')).toBeVisible();
 
   await pressControl(/In 4 days/);
 

@@ -31,11 +31,14 @@ export function AppointmentSummary({
         </AppText>
       </Column>
       <Column fill>
-        <AppText variant="title">
-          {isSingleDay
-            ? `${weekday}, ${formatTime(startsAt, timeZone)}–${formatTime(endsAt, timeZone)}`
-            : formatTimeRange(startsAt, endsAt, timeZone)}
-        </AppText>
+        <Row wrap style={styles.times}>
+          {isSingleDay && <AppText variant="title">{`${weekday},`}</AppText>}
+          <AppText variant="title">
+            {isSingleDay
+              ? `${formatTime(startsAt, timeZone)}–${formatTime(endsAt, timeZone)}`
+              : formatTimeRange(startsAt, endsAt, timeZone)}
+          </AppText>
+        </Row>
         {children}
       </Column>
     </Row>
@@ -44,6 +47,7 @@ export function AppointmentSummary({
 
 const useStyles = createStyles(({ colors, tones }) => ({
   panel: { padding: spacing.md, borderRadius: radius.md, backgroundColor: tones.accent.tint },
+  times: { columnGap: spacing.xs, rowGap: 0 },
   date: {
     minWidth: 52,
     paddingHorizontal: spacing.xs,

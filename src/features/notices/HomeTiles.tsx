@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { StatTile, StatTileRow } from '@/components';
 import { DocumentsTile } from '@/features/documents/DocumentsTile';
@@ -15,6 +16,8 @@ import {
 } from '@/i18n/formatters';
 
 const DAYS_PER_WEEK = 7;
+// Below this screen width the three tiles fit one row only with shorter texts.
+const MIN_FULL_TEXT_WIDTH = 375;
 
 export function HomeTiles({
   building: { id, timeZone },
@@ -23,6 +26,7 @@ export function HomeTiles({
 }): ReactElement {
   const { t } = useTranslation();
   const summary = useBoardSummary(id).data;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TEXT_WIDTH;
 
   function describeStart(startsAt: string | null | undefined): string {
     if (!startsAt) {
@@ -45,7 +49,7 @@ export function HomeTiles({
       <StatTile
         icon="calendar-outline"
         tone="accent"
-        label={t('notices.tiles.nextAppointment')}
+        label={t(isNarrow ? 'notices.types.appointment' : 'notices.tiles.nextAppointment')}
         value={summary ? describeStart(summary.nextAppointment?.startsAt) : '–'}
         onPress={() => router.push('/appointments')}
       />
@@ -54,7 +58,7 @@ export function HomeTiles({
         icon="call-outline"
         tone="danger"
         label={t('notices.tiles.emergency')}
-        value={t('notices.tiles.contacts')}
+        value={t(isNarrow ? 'notices.tiles.help' : 'notices.tiles.contacts')}
         onPress={() => router.push('/contacts')}
       />
     </StatTileRow>

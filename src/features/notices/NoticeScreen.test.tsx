@@ -35,7 +35,8 @@ it('shows an edited appointment in the time zone of the building', async () => {
 
   expect(screen.getByText('Please fill a kettle.')).toBeVisible();
   expect(screen.getByText('Jonas Berg')).toBeVisible();
-  expect(screen.getByText('Tuesday, 10:00–12:00')).toBeVisible();
+  expect(screen.getByText('Tuesday,')).toBeVisible();
+  expect(screen.getByText('10:00–12:00')).toBeVisible();
   expect(screen.getByText('Edited: Yesterday, 16:30')).toBeVisible();
 });
 

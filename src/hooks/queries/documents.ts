@@ -6,6 +6,7 @@ import {
   deleteDocument,
   getDocument,
   getDocumentOverview,
+  listAudienceUnits,
   listDocuments,
   markDocumentOpened,
   previewDocumentAudience,
@@ -18,6 +19,7 @@ import type {
   Document,
   DocumentOverview,
   QueryParams,
+  Unit,
   UpdateDocumentRequest,
 } from '@/api/types';
 
@@ -129,4 +131,11 @@ export function useUpdateDocument(
 
 export function useDeleteDocument(id: string): UseMutationResult<void, Error, void> {
   return useDocumentMutation(() => deleteDocument(id));
+}
+
+export function useAudienceUnits(buildingId: string, searchText: string): PagedQuery<Unit> {
+  return usePagedQuery({
+    queryKey: ['buildings', 'audienceUnits', buildingId, searchText],
+    fetchPage: (cursor) => listAudienceUnits(buildingId, { q: searchText || undefined, cursor }),
+  });
 }

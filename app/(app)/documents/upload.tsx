@@ -1,0 +1,1 @@
+export { UploadDocumentsScreen as default } from '@/features/documents/UploadDocumentsScreen';

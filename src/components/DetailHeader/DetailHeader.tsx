@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/theme';
+import { brandColors, COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
 import { IconButton, type IconButtonProps } from '../IconButton/IconButton';
@@ -66,6 +66,12 @@ export function DetailHeader({ title, subtitle, action }: DetailHeaderProps): Re
 export function HeaderOverlap(): ReactElement {
   return <View style={useStyles().overlap} />;
 }
+
+/** iOS draws the refresh spinner behind the content, where a HeaderOverlap would cover it. */
+export const OVERLAP_REFRESH_PROPS = {
+  tintColor: brandColors.white,
+  style: { zIndex: 1 },
+} satisfies Partial<RefreshControlProps>;
 
 // Covers what an overscroll on iOS reveals.
 const OVERSCROLL_HEIGHT = 1000;

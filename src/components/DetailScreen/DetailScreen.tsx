@@ -19,7 +19,12 @@ import { createStyles, shadows, sizes, spacing } from '@/theme';
 
 import { ErrorBanner } from '../Banner/Banner';
 import { Button, type ButtonProps } from '../Button/Button';
-import { DetailHeader, HeaderOverlap, type DetailHeaderProps } from '../DetailHeader/DetailHeader';
+import {
+  DetailHeader,
+  HeaderOverlap,
+  OVERLAP_REFRESH_PROPS,
+  type DetailHeaderProps,
+} from '../DetailHeader/DetailHeader';
 
 type DetailScreenProps = PropsWithChildren<
   DetailHeaderProps & {
@@ -52,7 +57,9 @@ export function DetailScreen({
         tabIndex={0}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        refreshControl={
+          onRefresh && <RefreshControl {...refreshProps} {...OVERLAP_REFRESH_PROPS} />
+        }
       >
         <HeaderOverlap />
         <View style={[styles.content, bottomPadding]}>{children}</View>

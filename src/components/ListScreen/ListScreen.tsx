@@ -2,9 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { brandColors } from '@/theme';
+import { brandColors, useTheme } from '@/theme';
 
-import { DetailHeader, HeaderOverlap, type DetailHeaderProps } from '../DetailHeader/DetailHeader';
+import {
+  DetailHeader,
+  HeaderOverlap,
+  OVERLAP_REFRESH_PROPS,
+  type DetailHeaderProps,
+} from '../DetailHeader/DetailHeader';
 import { Column } from '../Layout/Layout';
 import { TabHeader, type TabHeaderProps } from '../TabHeader/TabHeader';
 import { PagedList, type PagedListProps } from './PagedList';
@@ -15,9 +20,18 @@ export function TabListScreen<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item> & { header: TabHeaderProps }): ReactElement {
   const statusBarSize = { height: useSafeAreaInsets().top };
+  const refreshAppearance = {
+    progressViewOffset: statusBarSize.height,
+    tintColor: useTheme().colors.muted,
+  };
   return (
     <Column fill>
-      <PagedList {...listProps} top={<TabHeader {...header} />} bottomInset={0} />
+      <PagedList
+        {...listProps}
+        top={<TabHeader {...header} />}
+        bottomInset={0}
+        refreshAppearance={refreshAppearance}
+      />
       <View style={[styles.statusBarBackground, statusBarSize]} />
     </Column>
   );
@@ -31,7 +45,12 @@ export function DetailListScreen<Item extends { id: string }>({
   return (
     <Column fill>
       <DetailHeader {...header} />
-      <PagedList {...listProps} top={<HeaderOverlap />} bottomInset={useSafeAreaInsets().bottom} />
+      <PagedList
+        {...listProps}
+        top={<HeaderOverlap />}
+        bottomInset={useSafeAreaInsets().bottom}
+        refreshAppearance={OVERLAP_REFRESH_PROPS}
+      />
     </Column>
   );
 }

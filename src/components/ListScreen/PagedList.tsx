@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, RefreshControl, View, type RefreshControlProps } from 'react-native';
 
 import type { PagedQuery } from '@/hooks/queries/pagination';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -29,7 +29,11 @@ export type PagedListProps<Item> = {
   children?: ReactNode;
 };
 
-type LayoutProps = { top: ReactNode; bottomInset: number };
+type LayoutProps = {
+  top: ReactNode;
+  bottomInset: number;
+  refreshAppearance: Partial<RefreshControlProps>;
+};
 
 function ListPlaceholder<Item>({
   query,
@@ -68,6 +72,15 @@ export function PagedList<Item extends { id: string }>(
   const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
   useScrollToTop(listRef);
 
+  // Rows of a hidden screen measure 0, and rounding can then make FlashList's average row height
+  // negative. With that estimate an empty list would never mount its next rows.
+  const isEmpty = !query.data?.length;
+  useLayoutEffect(() => {
+    if (isEmpty) {
+      listRef.current?.clearLayoutCacheOnUpdate();
+    }
+  }, [isEmpty]);
+
   const buttonPosition = { bottom: bottomInset + spacing.lg };
   const footerSize = {
     minHeight: buttonPosition.bottom + (floatingAction ? sizes.control + spacing.lg : 0),
@@ -77,7 +90,7 @@ export function PagedList<Item extends { id: string }>(
     <View style={styles.screen}>
       <FlashList
         ref={listRef}
-        {...refreshProps}
+        refreshControl={<RefreshControl {...refreshProps} {...props.refreshAppearance} />}
         data={query.data}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}

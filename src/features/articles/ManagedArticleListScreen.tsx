@@ -78,7 +78,6 @@ export function ManagedArticleListScreen(): ReactElement {
   const status = articleStatusValues.find((value) => value === params.status) ?? 'draft';
   return (
     <DetailListScreen
-      key={status}
       header={{ title: t('navigation.articles'), subtitle: t('articles.manage.subtitle') }}
       query={useManagedArticles(status)}
       renderItem={(article) => <ManagedArticleCard article={article} />}

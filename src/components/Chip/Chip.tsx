@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
@@ -57,7 +57,7 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
   const group = (
-    <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrap]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -67,7 +67,7 @@ export function ChipGroup<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </View>
   );
   return wrap ? (
     group
@@ -96,7 +96,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.field,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  group: { rowGap: 0 },
+  // The padding of `target` separates wrapped rows.
+  group: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrap: { flexWrap: 'wrap' },
   scroller: { flexGrow: 0, marginHorizontal: -sizes.gutter, marginVertical: -spacing.xs },
   scrollerContent: { paddingHorizontal: sizes.gutter },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { describeError } from '@/i18n/errorMessages';
 import { radius, sizes, spacing, useTheme, type Tone } from '@/theme';
@@ -52,7 +53,9 @@ export function Banner({
 
 /** Renders nothing without an error. */
 export function ErrorBanner({ error }: { error: unknown }): ReactElement | null {
-  return error ? <Banner icon="alert-circle" tone="danger" message={describeError(error)} /> : null;
+  const message = error ? describeError(error) : null;
+  useAnnouncement(message);
+  return message === null ? null : <Banner icon="alert-circle" tone="danger" message={message} />;
 }
 
 /** Renders nothing while the server is reachable. */

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeFailure } from '@/i18n/errorMessages';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 import { decodeFieldError } from '@/utils/validation';
@@ -48,14 +49,16 @@ export function Field({
 }
 
 export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactElement | null {
-  if (!error) {
+  const message = error ? describeFailure(decodeFieldError(error)) : null;
+  useAnnouncement(message);
+  if (message === null) {
     return null;
   }
   return (
     <Row gap="xs" align="flex-start">
       <Icon name="alert-circle" size={15} color="danger" />
       <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger">
-        {describeFailure(decodeFieldError(error))}
+        {message}
       </AppText>
     </Row>
   );

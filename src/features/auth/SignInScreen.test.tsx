@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createProblem } from '@test/FakeApi';
 import { createSession } from '@test/fixtures/users';
@@ -30,6 +31,16 @@ it('explains wrong credentials', async () => {
   await pressControl('Sign in');
 
   expect(screen.getByText('The e-mail address or password is wrong.')).toBeVisible();
+});
+
+it('announces a refusal only on iOS, which has no live regions', async () => {
+  await renderFilledForm(createProblem(401, 'invalid_credentials'));
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  await pressControl('Sign in');
+
+  const expected = Platform.OS === 'ios' ? ['The e-mail address or password is wrong.'] : [];
+  expect(announce.mock.calls.map(([message]) => message)).toEqual(expected);
 });
 
 it('sends one request for a double tap', async () => {

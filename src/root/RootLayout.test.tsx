@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { saveDraft } from '@/redux/slices/drafts';
 import { addOutboxEntry } from '@/redux/slices/outbox';
@@ -35,6 +36,11 @@ async function openSignOutDialog() {
 async function signOut() {
   await openSignOutDialog();
   await pressControl('Sign out');
+}
+
+async function openInvitationLink() {
+  act(() => router.navigate('/join/K7MQ4TWX'));
+  await advanceTime();
 }
 
 async function restartApp(prepareRestart) {
@@ -89,6 +95,33 @@ describe('navigation', () => {
     await renderApp({ user: null, url: '/join/K7MQ4TWX' });
 
     expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue('K7MQ4TWX');
+  });
+
+  it.each([
+    ['signed out', null],
+    ['signed in', createUser()],
+  ])('fills in the code of a link that reaches the running app when %s', async (_state, user) => {
+    await renderApp({ user });
+
+    await openInvitationLink();
+
+    expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue('K7MQ4TWX');
+  });
+
+  it('mounts the tabs only once after an invitation link', async () => {
+    await renderApp();
+
+    await openInvitationLink();
+
+    expect(screen.getAllByLabelText('Home', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('goes back to Home from an invitation link that started the app', async () => {
+    await renderApp({ url: '/join/K7MQ4TWX' });
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   });
 });
 

@@ -1,6 +1,6 @@
 import SystemPicker from '@react-native-community/datetimepicker';
 import { useCallback, type ComponentType, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/theme';
 
@@ -32,8 +32,12 @@ function NativePicker({ label, timeZone, onChange, ...props }: DateTimePickerPro
       themeVariant={useTheme().scheme}
       timeZoneName={timeZone}
       onValueChange={useCallback((_event: unknown, value: Date) => onChange(value), [onChange])}
+      style={styles.picker}
     />
   );
 }
 
 export const nativeDateTimePicker: DateTimePicker = { isInline, Picker: NativePicker };
+
+// The iOS spinner has a fixed width, which can exceed that of its container.
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

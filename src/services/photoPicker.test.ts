@@ -18,7 +18,9 @@ function setPermissions(granted) {
 
 function stubCameraPhoto(width, height) {
   const saveAsync = async ({ format }) => ({ uri: `file:///cache/converted.${format}` });
-  const context = { resize: jest.fn(), renderAsync: async () => ({ width, height, saveAsync }) };
+  const release = jest.fn();
+  const renderAsync = async () => ({ width, height, saveAsync, release });
+  const context = { resize: jest.fn(), renderAsync, release };
   ImageManipulator.manipulate.mockReturnValue(context);
   ImagePicker.launchCameraAsync.mockResolvedValue(PICKER_RESULT);
   setPermissions(true);
@@ -43,6 +45,14 @@ it('re-encodes a small photo as JPEG', async () => {
   expect(await nativePhotoPicker.takePhoto()).toMatchObject([
     { uri: 'file:///cache/converted.jpeg' },
   ]);
+});
+
+it('releases the context and both of its bitmaps', async () => {
+  const { release } = stubCameraPhoto(4000, 3000);
+
+  await nativePhotoPicker.takePhoto();
+
+  expect(new Set(release.mock.contexts).size).toBe(3);
 });
 
 it.each(['takePhoto', 'pickPhotos'])('%s reports a denied permission', async (method) => {

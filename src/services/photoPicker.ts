@@ -18,12 +18,15 @@ const JPEG_QUALITY = 0.8;
 async function convertToJpeg(sourceUri: string): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(sourceUri);
   // The picker's own dimensions can be zero, or those before the EXIF rotation.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_PHOTO_PIXELS) {
     context.resize(width >= height ? { width: MAX_PHOTO_PIXELS } : { height: MAX_PHOTO_PIXELS });
   }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Otherwise each full-size bitmap stays in native memory until a garbage collection.
+  [original, image, context].forEach((sharedObject) => sharedObject.release());
   return { uri, fileName: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 

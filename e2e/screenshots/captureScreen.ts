@@ -2,9 +2,10 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import type { Locale, Session, User } from '@/api/types';
 import { i18n } from '@/i18n';
 
-import { createSeededSession, type SeededAccount } from '../support/api';
+import { callApi, createSeededSession, type SeededAccount } from '../support/api';
 import { installApp } from '../support/phone';
 
 type Capture = {
@@ -18,6 +19,15 @@ type Capture = {
 const ANIMATION_DURATION_MS = 700;
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 
+/**
+ * The server renders notifications and articles in the account's locale. Projects run in order, so
+ * parallel workers store the same `locale`, except for the last captures of a project.
+ */
+async function createLocalizedSession(account: SeededAccount, locale: Locale): Promise<Session> {
+  const session = await createSeededSession(account);
+  return { ...session, user: await callApi<User>(session, 'PATCH /me', { locale }) };
+}
+
 /** Declares tests that save screenshots/<variant>/<name>.<account>.png and check the screen with axe. */
 export function captureScreen(name: string, { accounts, path, prepare }: Capture): void {
   for (const account of accounts) {
@@ -27,7 +37,8 @@ export function captureScreen(name: string, { accounts, path, prepare }: Capture
       const t = i18n.getFixedT(locale);
       const devTools = await page.context().newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-      await installApp(page, { locale, session: account && (await createSeededSession(account)) });
+      const session = account && (await createLocalizedSession(account, locale));
+      await installApp(page, { locale, session });
 
       await page.goto(path);
       await page.getByRole('button').first().waitFor();

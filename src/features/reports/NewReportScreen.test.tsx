@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { CreateReportRequest, User } from '@/api/types';
 import type { Runtime } from '@/context/runtime';
+import { useBuildingSync } from '@/features/buildings/useBuildingSync';
 import { createConnectionError, createFieldProblem, type RecordedRequest } from '@test/FakeApi';
+import { createBuilding } from '@test/fixtures/buildings';
 import { createReport, createSharedReport, REPORT_ID } from '@test/fixtures/reports';
 import { BUILDING_ID, createMembership, createPage, createUser } from '@test/fixtures/users';
 import { advanceTime, closeApp, fillField, pressControl, renderScreen } from '@test/renderScreen';
@@ -135,6 +137,23 @@ it.each([
   await pressControl('Affects me too');
 
   expect(screen).toHavePathname(expectedPathname);
+});
+
+it('offers to call an emergency contact for an urgent report after an offline restart', async () => {
+  function SyncHost() {
+    useBuildingSync();
+    return null;
+  }
+  const { adapters } = await renderScreen(SyncHost, {
+    stubs: { [`GET /buildings/${BUILDING_ID}`]: createBuilding() },
+  });
+  await closeApp();
+  await renderScreen(NewReportScreen, { adapters, user: null, isOffline: true });
+
+  await pressControl(/This is urgent/, 'switch');
+  await pressControl('+49 (0)30 23125-110');
+
+  expect(adapters.system.openUrl).toHaveBeenCalledWith('tel:+493023125110');
 });
 
 it('restores the draft after a restart', async () => {

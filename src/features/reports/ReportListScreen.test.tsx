@@ -96,7 +96,7 @@ it('filters by status', async () => {
   await pressControl('Resolved', 'radio');
 
   expect(api.listRequests('GET /reports').at(-1)?.params).toEqual({ status: 'resolved' });
-  expect(screen.getByText('No such reports')).toBeVisible();
+  expect(screen.getByText('No matching reports')).toBeVisible();
 });
 
 it('hides the staff controls from a resident', async () => {

@@ -35,13 +35,7 @@ func (h *Hub) handleMessage(ctx context.Context, socket *Socket, message []byte)
 	ctx, cancel := context.WithTimeout(ctx, eventTimeout)
 	defer cancel()
 
-	var frame Frame
-	var err error
-	if json.Unmarshal(message, &frame) == nil {
-		err = h.handleFrame(ctx, socket, frame)
-	} else {
-		err = apperr.NewInvalid("malformed_event", "the message is not a JSON object with type and data")
-	}
+	err := h.handleFrame(ctx, socket, message)
 	if err == nil {
 		return
 	}
@@ -51,12 +45,22 @@ func (h *Hub) handleMessage(ctx context.Context, socket *Socket, message []byte)
 		socket.requestClose(statusAccessChanged)
 		return
 	}
-	socket.Send("error", api.ErrorEvent{ClientID: readClientID(frame), Problem: problem})
+	socket.Send("error", api.ErrorEvent{ClientID: readClientID(message), Problem: problem})
 }
 
-func (h *Hub) handleFrame(ctx context.Context, socket *Socket, frame Frame) error {
+// handleFrame checks the session before it decodes message, so that invalid messages cannot keep the
+// socket of an ended session open.
+func (h *Hub) handleFrame(ctx context.Context, socket *Socket, message []byte) error {
 	if !socket.limiter.Allow() {
 		return apperr.NewTooManyRequests(eventsPerSecond)
+	}
+	actor, err := authz.LoadActor(ctx, h.store.Queries, socket.sessionID, h.now())
+	if err != nil {
+		return err
+	}
+	var frame Frame
+	if err := json.Unmarshal(message, &frame); err != nil {
+		return apperr.NewInvalid("malformed_event", "the message is not a JSON object with type and data")
 	}
 	handle, ok := h.eventHandlers[frame.Type]
 	if !ok {
@@ -65,21 +69,19 @@ func (h *Hub) handleFrame(ctx context.Context, socket *Socket, frame Frame) erro
 	if err := contract.ValidateClientEvent(frame.Type, frame.Data); err != nil {
 		return err
 	}
-	actor, err := authz.LoadActor(ctx, h.store.Queries, socket.sessionID, h.now())
-	if err != nil {
-		return err
-	}
 	return handle(authz.WithActor(ctx, actor), socket, frame.Data)
 }
 
-func readClientID(frame Frame) *uuid.UUID {
-	var event struct {
-		ClientID *uuid.UUID `json:"clientId"`
+func readClientID(message []byte) *uuid.UUID {
+	var frame struct {
+		Data struct {
+			ClientID *uuid.UUID `json:"clientId"`
+		} `json:"data"`
 	}
-	if json.Unmarshal(frame.Data, &event) != nil {
+	if json.Unmarshal(message, &frame) != nil {
 		return nil
 	}
-	return event.ClientID
+	return frame.Data.ClientID
 }
 
 func answerHeartbeat(_ context.Context, socket *Socket, _ api.EmptyEvent) error {

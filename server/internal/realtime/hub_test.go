@@ -86,8 +86,8 @@ func TestInvalidEventGetsErrorEventAndSocketStaysOpen(t *testing.T) {
 func TestTooFrequentEventsGetErrorEvent(t *testing.T) {
 	_, _, socket := openResidentSocket(t)
 
-	// An unknown type counts towards the limit and needs no query, so the burst outpaces the refill.
-	const eventCount = 200
+	// Several times the burst size, so that the events outpace the refill on a slow machine too.
+	const eventCount = 300
 	for range eventCount {
 		socket.SendEvent("unknown", api.EmptyEvent{})
 	}

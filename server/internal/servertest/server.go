@@ -91,10 +91,9 @@ func (s *Server) startInstance() {
 // job is retried by a later call, once the clock has passed its backoff.
 func (s *Server) RunJobs() {
 	ctx := s.t.Context()
-	_, err := s.Pool.Exec(ctx, `
+	s.ExecuteSQL(`
 		UPDATE river_job SET state = 'available', scheduled_at = now()
 		WHERE state IN ('available', 'scheduled', 'retryable') AND scheduled_at <= $1`, s.Clock.Now())
-	require.NoError(s.t, err)
 
 	require.NoError(s.t, s.App.Jobs.Client.Start(ctx))
 	s.waitUntil("SELECT NOT EXISTS (SELECT FROM river_job WHERE state = 'running' OR (state = 'available' AND scheduled_at <= now()))")
@@ -107,6 +106,13 @@ func (s *Server) RunScheduledTasks() {
 		require.NoError(s.t, s.App.Jobs.RunTask(s.t.Context(), name), name)
 	}
 	s.RunJobs()
+}
+
+// ExecuteSQL runs a statement that prepares a state which the API cannot produce directly.
+func (s *Server) ExecuteSQL(statement string, arguments ...any) {
+	s.t.Helper()
+	_, err := s.Pool.Exec(s.t.Context(), statement, arguments...)
+	require.NoError(s.t, err)
 }
 
 // CountStoredFiles returns the number of objects in the bucket, thumbnails included.

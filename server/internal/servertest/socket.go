@@ -21,9 +21,13 @@ type Socket struct {
 
 // OpenSocket connects and waits for the "ready" event.
 func (c *Client) OpenSocket() *Socket {
-	t := c.server.t
-	options := &websocket.DialOptions{Subprotocols: []string{realtime.Subprotocol, c.GetSession().AccessToken}}
-	connection, _, err := websocket.Dial(t.Context(), c.server.URL+"/ws", options)
+	return DialSocket(c.server.t, c.server.URL, c.GetSession().AccessToken)
+}
+
+// DialSocket is OpenSocket for a fuzz target, which must not use the testing.F of its server.
+func DialSocket(t testing.TB, serverURL, accessToken string) *Socket {
+	options := &websocket.DialOptions{Subprotocols: []string{realtime.Subprotocol, accessToken}}
+	connection, _, err := websocket.Dial(t.Context(), serverURL+"/ws", options)
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = connection.CloseNow() })
 

@@ -51,3 +51,11 @@ func TestUpdatedLocaleAppliesToMail(t *testing.T) {
 
 	assert.Equal(t, "Ihr Foyer-Passwort zurücksetzen", f.receiveLatestMail().Subject)
 }
+
+func TestUpdateProfileRejectsNameOfUnicodeWhiteSpace(t *testing.T) {
+	f := createFixture(t)
+
+	response := f.resident.Patch("/me", api.UpdateProfileRequest{DisplayName: new("\u00a0\u3000\u0085\v")})
+
+	assert.Equal(t, map[string]string{"displayName": "required"}, response.GetFieldErrors())
+}

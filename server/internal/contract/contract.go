@@ -35,8 +35,21 @@ var GetDocument = sync.OnceValue(func() *openapi3.T {
 	if err != nil {
 		panic(fmt.Errorf("parse openapi.yaml: %w", err))
 	}
+	translateNonBlankPatterns(document)
 	return document
 })
+
+// translateNonBlankPatterns replaces the pattern \S, which excludes all Unicode white space in
+// OpenAPI and only ASCII white space in Go. A handler would trim a text of the former to "".
+func translateNonBlankPatterns(document *openapi3.T) {
+	for _, schema := range document.Components.Schemas {
+		for _, property := range schema.Value.Properties {
+			if property.Value.Pattern == nonBlankPattern {
+				property.Value.Pattern = unicodeNonBlankPattern
+			}
+		}
+	}
+}
 
 // createTimeValidator also limits the year, because a stored instant whose year leaves four digits
 // in another time zone could not be encoded again.

@@ -14,8 +14,9 @@ import (
 )
 
 const (
-	maxFieldErrorCount = 20
-	nonBlankPattern    = `\S`
+	maxFieldErrorCount     = 20
+	nonBlankPattern        = `\S`
+	unicodeNonBlankPattern = `[^\s\v\x{85}\p{Z}]`
 )
 
 // convertValidationError turns a kin-openapi error into field errors. rootField names the value
@@ -52,7 +53,7 @@ func describeViolation(violation *openapi3.SchemaError) (reason string, limit *i
 	switch keyword := violation.SchemaField; {
 	case keyword == "required",
 		keyword == "minLength" && schema.MinLength == 1,
-		keyword == "pattern" && schema.Pattern == nonBlankPattern:
+		keyword == "pattern" && (schema.Pattern == nonBlankPattern || schema.Pattern == unicodeNonBlankPattern):
 		return "required", nil
 	case keyword == "minLength":
 		return "too_short", new(int64(schema.MinLength))

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
@@ -15,6 +16,9 @@ import (
 	"foyer/internal/media"
 	"foyer/internal/postgres"
 )
+
+// minDescriptionLength applies to the trimmed text. Request validation also counts the padding.
+const minDescriptionLength = 10
 
 var errClientIDUsed = apperr.NewConflict("client_id_used", "clientId belongs to an earlier report")
 
@@ -60,6 +64,9 @@ func (h *Handler) CreateReport(ctx context.Context, request api.CreateReportRequ
 // insertReport stores a report by the actor and alerts the managers. It builds its result from
 // params, which saves a query, and returns errClientIDUsed for a repeated request.
 func (h *Handler) insertReport(ctx context.Context, tx *postgres.Tx, params db.CreateReportParams) (api.Report, error) {
+	if utf8.RuneCountInString(params.Description) < minDescriptionLength {
+		return api.Report{}, apperr.NewInvalidField("description", "too_short").WithLimit(minDescriptionLength)
+	}
 	params.ReporterID, params.Now = authz.GetActor(ctx).UserID, h.Now()
 	params.PhotoKeys = lo.CoalesceSliceOrEmpty(params.PhotoKeys)
 	row, err := tx.CreateReport(ctx, params)

@@ -63,6 +63,7 @@ func TestCreateReportRejectsInvalidFields(t *testing.T) {
 		override      requestOverride
 	}{
 		{"description", "too_short", func(request *api.CreateReportRequest) { request.Description = "Leaks" }},
+		{"description", "too_short", func(request *api.CreateReportRequest) { request.Description = "Leaks     " }},
 		{"location", "required", func(request *api.CreateReportRequest) { request.Location = " " }},
 		{"unitId", "report_unit_invalid", func(request *api.CreateReportRequest) { request.UnitID = b.neighbor.Membership.UnitID }},
 		{"photoKeys", "media_not_found", func(request *api.CreateReportRequest) { request.PhotoKeys = []uuid.UUID{b.neighbor.UploadPhoto()} }},

@@ -82,7 +82,7 @@ func EndMemberships(ctx context.Context, shared *services.Services, tx *postgres
 		return err
 	}
 	remainingUserIDs, err := tx.ReleaseFormerMemberRecords(ctx, db.ReleaseFormerMemberRecordsParams{UserIDs: userIDs, BuildingIDs: buildingIDs})
-	shared.Hub.PublishChanges(tx, remainingUserIDs, api.ResourceBuildings, api.ResourceListings, api.ResourceReports)
+	shared.Hub.PublishChanges(tx, remainingUserIDs, api.ResourceBuildings, api.ResourceConversations, api.ResourceListings, api.ResourceReports)
 	tx.RunAfterCommit(func() { shared.Hub.DisconnectUsers(lo.Uniq(userIDs)...) })
 	return err
 }

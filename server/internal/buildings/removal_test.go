@@ -47,6 +47,15 @@ func TestRemoveMemberClosesSocket(t *testing.T) {
 	assert.GreaterOrEqual(t, int(socket.WaitForClose()), 4000)
 }
 
+func TestRemoveMemberRefreshesConversationsOfNeighbors(t *testing.T) {
+	f := createFixture(t)
+	neighborSocket := f.building.CreateResident("1B").OpenSocket()
+
+	f.removeMember(f.building.CreateResident("1A")).RequireSuccess()
+
+	assert.Contains(t, servertest.WaitForEvent[api.ChangedEvent](neighborSocket, "changed").Resources, api.ResourceConversations)
+}
+
 func TestRemovalAndMoveOutRequirePropertyManagerOfBuilding(t *testing.T) {
 	f := createFixture(t)
 	resident, caretaker := f.building.CreateResident("1A"), f.building.CreateBuildingManager()

@@ -86,7 +86,7 @@ func (h *Handler) sendCode(ctx context.Context, args sendCodeArgs) error {
 		Subject: i18n.Translate(user.Locale, keyPrefix+".subject", nil),
 		Body:    i18n.Translate(user.Locale, keyPrefix+".body", params),
 	})
-	if errors.Is(err, mail.ErrRecipientRejected) {
+	if mail.IsPermanentFailure(err) {
 		return river.JobCancel(err)
 	}
 	return err

@@ -73,6 +73,16 @@ func TestAddressOfUndeliverableMailIsDeleted(t *testing.T) {
 	assert.Zero(t, f.countStoredAddresses())
 }
 
+func TestRejectedAddressIsDeletedWithoutRetry(t *testing.T) {
+	f := createFixture(t)
+	f.server.Mail.SetFailure(mail.ErrRecipientRejected)
+	f.mailInvitation(f.inviteResident("1A")).RequireSuccess()
+
+	f.server.RunJobs()
+
+	assert.Zero(t, f.countStoredAddresses())
+}
+
 func TestRevokedInvitationIsNotMailed(t *testing.T) {
 	f := createFixture(t)
 	invitation := f.inviteResident("1A")

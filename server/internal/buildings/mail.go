@@ -65,7 +65,7 @@ func (h *Handler) sendInvitationMail(ctx context.Context, args sendInvitationMai
 	if err == nil {
 		err = h.Mail.Send(ctx, h.composeInvitationMail(row))
 	}
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) && !mail.IsPermanentFailure(err) {
 		return err
 	}
 	return h.Store.DeleteInvitationMail(ctx, args.MailID)

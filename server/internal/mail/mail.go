@@ -35,3 +35,8 @@ func IsEnabled(sender Sender) bool {
 	_, isDisabled := sender.(DisabledSender)
 	return !isDisabled
 }
+
+// IsPermanentFailure reports whether err is an error of Send that a retry cannot resolve.
+func IsPermanentFailure(err error) bool {
+	return errors.Is(err, ErrRecipientRejected) || errors.Is(err, ErrDisabled)
+}

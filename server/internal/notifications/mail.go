@@ -2,7 +2,6 @@ package notifications
 
 import (
 	"context"
-	"errors"
 	"slices"
 
 	"github.com/google/uuid"
@@ -57,7 +56,7 @@ func (s *Service) sendMail(ctx context.Context, args sendMailArgs) error {
 		return nil
 	}
 	err = s.Mail.Send(ctx, s.renderMail(row, args.IsMandatory))
-	if errors.Is(err, mail.ErrRecipientRejected) || errors.Is(err, mail.ErrDisabled) {
+	if mail.IsPermanentFailure(err) {
 		return river.JobCancel(err)
 	}
 	return err

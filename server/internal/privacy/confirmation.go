@@ -66,7 +66,7 @@ func (h *Handler) sendConfirmation(ctx context.Context, args sendConfirmationArg
 		Subject: i18n.Translate(confirmation.Locale, "deletion.mail.subject", nil),
 		Body:    i18n.Translate(confirmation.Locale, "deletion.mail.body", nil),
 	})
-	if err != nil && !errors.Is(err, mail.ErrRecipientRejected) {
+	if err != nil && !mail.IsPermanentFailure(err) {
 		return err
 	}
 	return h.Store.DeleteErasureConfirmation(ctx, confirmation.ID)

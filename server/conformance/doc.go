@@ -1,2 +1,3 @@
-// Package conformance holds the tests that cover every operation of the OpenAPI document.
+// Package conformance holds the tests that cover every operation of the OpenAPI document, and the
+// product's input limits.
 package conformance

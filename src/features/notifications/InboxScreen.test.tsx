@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { createProblem, type RecordedRequest, type Stubs } from '@test/FakeApi';
+import { createSecondBuildingManager, SECOND_BUILDING_ID } from '@test/fixtures/buildings';
 import { createNotification } from '@test/fixtures/notifications';
 import { createMembership, createPage, createUnreadCounts, createUser } from '@test/fixtures/users';
 import {
@@ -88,6 +89,17 @@ it('activates the building of an opened entry', async () => {
   await pressControl(/Elm House/);
 
   expect(runtime.store.getState().settings.activeBuildingId).toBe('building-2');
+});
+
+it('does not repeat a building name that the body starts with', async () => {
+  const entry = createNotification({ buildingId: SECOND_BUILDING_ID, body: 'Elm House, Cellar' });
+
+  await renderInbox(
+    { 'GET /notifications': createPage([entry]) },
+    createSecondBuildingManager('resident'),
+  );
+
+  expect(screen.getAllByText(/Elm House/)).toHaveLength(1);
 });
 
 it('marks one entry read before the server answers', async () => {

@@ -33,7 +33,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           <AppText color="secondary" numberOfLines={3}>
             {body}
           </AppText>
-          {building && (
+          {building && !body.startsWith(building.name) && (
             <AppText variant="caption" color="muted" style={styles.building}>
               {building.name}
             </AppText>

@@ -50,6 +50,8 @@ captureScreen('notifications-explanation', {
   path: '/',
   async prepare(page, t) {
     await setPushPermission(page, 'requestable');
-    await page.getByRole('button', { name: t('common.notNow') }).scrollIntoViewIfNeeded();
+    await page
+      .getByRole('button', { name: t('common.notNow') })
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   },
 });

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { API_URL } from '../support/addresses';
@@ -27,6 +28,8 @@ function captureReport(
     accounts,
     path: '/reports',
     async prepare(page, t) {
+      // The read request stays unanswered, so the seeded notifications stay unread.
+      await page.route('**/read', noop);
       const response = page.waitForResponse(/\/reports\/[\w-]{36}$/);
       await pressButton(page, title);
       await response;

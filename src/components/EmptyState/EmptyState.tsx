@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { getFailure, isAccessDenied } from '@/api/errors';
@@ -17,7 +17,11 @@ export type EmptyStateProps = {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Omits the illustration on a short screen, where it would push the text out of view. */
+  compact?: boolean;
 };
+
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 800;
 
 function HouseIllustration({ icon }: { icon: IconName }): ReactElement {
   const { tones } = useTheme();
@@ -43,10 +47,17 @@ function HouseIllustration({ icon }: { icon: IconName }): ReactElement {
   );
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  compact,
+}: EmptyStateProps): ReactElement {
+  const isShortScreen = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <Column gap="md" align="center" style={useStyles().container}>
-      <HouseIllustration icon={icon} />
+      {!(compact && isShortScreen) && <HouseIllustration icon={icon} />}
       <Column gap="xs">
         <AppText role="heading" variant="titleMedium" align="center">
           {title}

@@ -51,7 +51,7 @@ export function HomeScreen(): ReactElement {
       }}
       query={query}
       searchText={searchText}
-      emptyState={emptyState}
+      emptyState={{ ...emptyState, compact: true }}
       floatingAction={
         building.isStaff
           ? { label: t('notices.notice'), onPress: () => router.push('/notices/new') }

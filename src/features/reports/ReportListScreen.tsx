@@ -62,6 +62,7 @@ export function ReportListScreen(): ReactElement {
       icon: 'construct',
       title: t(`reports.list.empty.${variant}.title`),
       message: t(`reports.list.empty.${variant}.message`),
+      compact: isStaff,
     };
   }
 

@@ -20,9 +20,10 @@ export function MenuSheet({
 }: SheetProps & { actions: (MenuAction | false)[] }): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      {compact(actions).map(({ label, description, icon, destructive, onPress }) => (
+      {compact(actions).map(({ label, description, icon, destructive, onPress }, index) => (
         <ListRow
-          key={label}
+          // Labels can repeat, since some contain a title that a user wrote.
+          key={index}
           title={label}
           subtitle={description}
           icon={icon}

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
 import { isSubset, noop, throttle } from 'es-toolkit';
 
+import { invalidateChangedQueries } from '@/api/invalidation';
 import { getCurrentUser } from '@/api/services/auth';
 import type { Resource, User } from '@/api/types';
 import type { Runtime } from '@/context/runtime';
@@ -37,19 +38,19 @@ function connectSocket({ socket }: Runtime): Cleanup {
 /** The first element of every query key is the Resource that a "changed" event names. */
 function refetchOnSocketEvents({ socket, queryClient }: Runtime): Cleanup {
   const invalidateResource = (resource: Resource): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: [resource] });
+    invalidateChangedQueries(queryClient, [resource]);
 
   // Counts that changed without an event show that events were lost.
   async function detectLostEvents(): Promise<void> {
     const previousCounts = queryClient.getQueryData(unreadCountsQuery.queryKey);
     await invalidateResource('counts');
     if (queryClient.getQueryData(unreadCountsQuery.queryKey) !== previousCounts) {
-      await queryClient.invalidateQueries();
+      await invalidateChangedQueries(queryClient);
     }
   }
 
   return combineCleanups(
-    socket.subscribe('ready', () => void queryClient.invalidateQueries()),
+    socket.subscribe('ready', () => void invalidateChangedQueries(queryClient)),
     socket.subscribe('changed', ({ resources }) => resources.forEach(invalidateResource)),
     socket.subscribe('heartbeat', () => void detectLostEvents()),
     // A close or a refused handshake can mean that the session or a membership has ended.
@@ -68,6 +69,8 @@ function observeCurrentUser({ adapters, queryClient, store }: Runtime): Cleanup 
     store.dispatch(updateUser(user));
     // Data of a building that the user has left must not stay readable.
     if (!isSubset(listMembershipIds(user), knownMembershipIds)) {
+      // A reset restores a query's initialData, and refetches only the active queries.
+      queryClient.removeQueries({ type: 'inactive' });
       void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
       void adapters.system.clearImageCache();
     }

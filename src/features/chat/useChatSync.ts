@@ -6,7 +6,6 @@ import {
   evictConversations,
   refetchConversationDetails,
   refetchConversationList,
-  repeatInitialFetches,
   useConversations,
 } from '@/hooks/queries/conversations';
 import { prefetchMessages, storeMessages } from '@/hooks/queries/messages';
@@ -37,10 +36,7 @@ export function useChatSync(): void {
     }
   }, [queryClient, conversations, dataUpdatedAt]);
 
-  useSocketEvent('ready', () => {
-    void outboxWorker.flushOutbox();
-    void repeatInitialFetches(queryClient);
-  });
+  useSocketEvent('ready', () => void outboxWorker.flushOutbox());
   useSocketEvent('changed', ({ resources }) => {
     // A conversation's state and its peer's name and role come from the buildings' members.
     if (resources.includes('buildings')) {
@@ -50,7 +46,6 @@ export function useChatSync(): void {
   });
   useSocketEvent('message:new', (message) => {
     storeMessages(queryClient, message.conversationId, [message]);
-    void repeatInitialFetches(queryClient);
     refetchConversationList(queryClient);
   });
   useSocketEvent('message:delivered', ({ conversationId, sequence }) =>

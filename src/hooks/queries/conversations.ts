@@ -1,14 +1,14 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type {
   InfiniteData,
   QueryClient,
-  QueryFilters,
   QueryKey,
   UseMutationResult,
   UseQueryResult,
 } from '@tanstack/react-query';
 
 import { isRefusal } from '@/api/errors';
+import { invalidateChangedQueries } from '@/api/invalidation';
 import {
   createConversation,
   getConversation,
@@ -23,6 +23,7 @@ import type {
 } from '@/api/types';
 
 import { showErrorToast } from '../toast';
+import { useDetailQuery } from './detail';
 import { redactRemovedMessages } from './messages';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
@@ -51,16 +52,14 @@ export function useConversations(searchText = ''): PagedQuery<Conversation> {
 }
 
 export function useConversation(id: string): UseQueryResult<Conversation> {
-  const queryClient = useQueryClient();
-  return useQuery({
+  return useDetailQuery<Conversation>({
     queryKey: getDetailKey(id),
-    async queryFn() {
+    async queryFn({ client }) {
       const conversation = await getConversation(id);
-      redactRemovedMessages(queryClient, conversation);
+      redactRemovedMessages(client, conversation);
       return conversation;
     },
-    initialData: () => findListItem<Conversation>(queryClient, LIST_KEY, id),
-    initialDataUpdatedAt: 0,
+    findCachedItem: (queryClient) => findListItem<Conversation>(queryClient, LIST_KEY, id),
     meta: { offlinePriority: 'normal' },
   });
 }
@@ -99,11 +98,11 @@ export function useStartConversation(): UseMutationResult<
 }
 
 export function refetchConversationList(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  void invalidateChangedQueries(queryClient, LIST_KEY);
 }
 
 export function refetchConversationDetails(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: DETAIL_KEY });
+  void invalidateChangedQueries(queryClient, DETAIL_KEY);
 }
 
 export function clearUnreadCount(queryClient: QueryClient, id: string): void {
@@ -131,21 +130,6 @@ export function advancePeerMarker(
       predicate: (query) => query.state.fetchStatus === 'fetching' || !query.isActive(),
     });
   }
-}
-
-/**
- * Fetches the queries that are still loading their first data once more. Their responses may
- * predate a socket event, and an invalidation restarts only the fetch of a query that has data.
- */
-export async function repeatInitialFetches(queryClient: QueryClient): Promise<void> {
-  const loadingQueries = queryClient.getQueryCache().findAll({
-    queryKey: ['conversations'],
-    fetchStatus: 'fetching',
-    predicate: (query) => query.state.data === undefined,
-  });
-  const filters: QueryFilters = { predicate: (query) => loadingQueries.includes(query) };
-  await queryClient.refetchQueries(filters, { cancelRefetch: false });
-  await queryClient.invalidateQueries(filters);
 }
 
 /** Removes the cached details and messages of closed chats whose id is not in `retainedIds`. */

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { RETRY_WHEN_ONLINE } from '@/api/queryClient';
 import {
   createDocument,
   deleteDocument,
@@ -23,7 +24,7 @@ import type {
   UpdateDocumentRequest,
 } from '@/api/types';
 
-import { RETRY_WHEN_ONLINE, useListItemQuery } from './offline';
+import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 const documentKeys = {
@@ -57,11 +58,13 @@ export function useDocument(id: string): UseQueryResult<Document> {
       .getQueriesData<DocumentOverview>({ queryKey: documentKeys.overviews })
       .flatMap(([, overview]) => overview?.recentlyOpened ?? [])
       .find((document) => document.id === id);
-  return useListItemQuery({
+  return useDetailQuery({
     queryKey: [...documentKeys.details, id],
-    fetchItem: () => getDocument(id),
+    queryFn: () => getDocument(id),
     findCachedItem: () =>
       findListItem<Document>(queryClient, documentKeys.lists, id) ?? findRecentlyOpened(),
+    // A retained copy could be older than the list's.
+    gcTime: 0,
   });
 }
 

@@ -1,10 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { QueryKey, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { deleteListing, getListing, listListings, reserveListing } from '@/api/services/listings';
 import type { Listing, QueryParams } from '@/api/types';
 
 import { showErrorToast } from '../toast';
+import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 const LIST_KEY = ['listings', 'list'];
@@ -22,17 +23,10 @@ export function useListings(filters: QueryParams<'listListings'>): PagedQuery<Li
 }
 
 export function useListing(id: string): UseQueryResult<Listing> {
-  const queryClient = useQueryClient();
-  const queryKey = getDetailKey(id);
-  return useQuery({
-    queryKey,
+  return useDetailQuery({
+    queryKey: getDetailKey(id),
     queryFn: () => getListing(id),
-    // React Query applies initialData to any query without data, also to one that a 404 evicted.
-    initialData: () =>
-      queryClient.getQueryState(queryKey)
-        ? undefined
-        : findListItem<Listing>(queryClient, LIST_KEY, id),
-    initialDataUpdatedAt: 0,
+    findCachedItem: (queryClient) => findListItem<Listing>(queryClient, LIST_KEY, id),
     meta: { offlinePriority: 'low' },
   });
 }

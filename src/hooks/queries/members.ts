@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 
 import {
   assignStaff,
@@ -10,6 +10,7 @@ import {
 import type { Member, QueryParams } from '@/api/types';
 
 import { createBuildingWriteHook } from './buildingWrites';
+import { useDetailQuery } from './detail';
 import { findListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 const listKey = ['buildings', 'members'];
@@ -25,11 +26,10 @@ export function useMembers(
 }
 
 export function useMember(membershipId: string): UseQueryResult<Member> {
-  const queryClient = useQueryClient();
-  return useQuery({
+  return useDetailQuery({
     queryKey: ['buildings', 'member', membershipId],
     queryFn: () => getMember(membershipId),
-    placeholderData: () => findListItem<Member>(queryClient, listKey, membershipId),
+    findCachedItem: (queryClient) => findListItem<Member>(queryClient, listKey, membershipId),
   });
 }
 

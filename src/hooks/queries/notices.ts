@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { RETRY_WHEN_ONLINE } from '@/api/queryClient';
 import {
   createNotice,
   deleteNotice,
@@ -22,7 +23,7 @@ import type {
   UpdateNoticeRequest,
 } from '@/api/types';
 
-import { RETRY_WHEN_ONLINE, useListItemQuery } from './offline';
+import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 const noticeKeys = {
@@ -59,11 +60,12 @@ export function useBoardSummary(buildingId: string): UseQueryResult<BoardSummary
 }
 
 export function useNotice(id: string): UseQueryResult<Notice> {
-  const queryClient = useQueryClient();
-  return useListItemQuery({
+  return useDetailQuery({
     queryKey: [...noticeKeys.details, id],
-    fetchItem: () => getNotice(id),
-    findCachedItem: () => findListItem<Notice>(queryClient, noticeKeys.lists, id),
+    queryFn: () => getNotice(id),
+    findCachedItem: (queryClient) => findListItem<Notice>(queryClient, noticeKeys.lists, id),
+    // A retained copy could be older than the list's.
+    gcTime: 0,
   });
 }
 

@@ -23,6 +23,7 @@ import type {
   ReportSummary,
 } from '@/api/types';
 
+import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 export type ReportFilters = Omit<QueryParams<'listReports'>, 'cursor' | 'limit'>;
@@ -54,11 +55,10 @@ export function useReportCounts(buildingId: string | undefined): UseQueryResult<
  * opened. Until the report has loaded, its `history` is empty.
  */
 export function useReport(id: string): UseQueryResult<Report> {
-  const queryClient = useQueryClient();
-  return useQuery({
+  return useDetailQuery({
     queryKey: [...detailKey, id],
     queryFn: () => getReport(id),
-    initialData(): Report | undefined {
+    findCachedItem(queryClient): Report | undefined {
       const summary = findListItem<ReportSummary>(queryClient, listKey, id);
       return (
         summary && {
@@ -72,7 +72,6 @@ export function useReport(id: string): UseQueryResult<Report> {
         }
       );
     },
-    initialDataUpdatedAt: 0,
     meta: { offlinePriority: 'normal' },
   });
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import {
@@ -8,6 +8,7 @@ import {
 } from '@/api/services/sharedReports';
 import type { SharedReport } from '@/api/types';
 
+import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 // The board shows all open shared reports at once.
@@ -25,12 +26,10 @@ export function useSharedReports(buildingId: string): PagedQuery<SharedReport> {
 }
 
 export function useSharedReport(id: string): UseQueryResult<SharedReport> {
-  const queryClient = useQueryClient();
-  return useQuery({
+  return useDetailQuery({
     queryKey: [...detailKey, id],
     queryFn: () => getSharedReport(id),
-    initialData: () => findListItem<SharedReport>(queryClient, listKey, id),
-    initialDataUpdatedAt: 0,
+    findCachedItem: (queryClient) => findListItem<SharedReport>(queryClient, listKey, id),
     meta: { offlinePriority: 'low' },
   });
 }

@@ -1,9 +1,10 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 
 import { createUnit, deleteUnit, getUnit, listUnits, updateUnit } from '@/api/services/units';
 import type { Unit } from '@/api/types';
 
 import { createBuildingWriteHook } from './buildingWrites';
+import { useDetailQuery } from './detail';
 import { findListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 const listKey = ['buildings', 'units'];
@@ -17,11 +18,10 @@ export function useUnits(buildingId: string, searchText: string): PagedQuery<Uni
 
 /** An empty `id` disables the query. */
 export function useUnit(id: string): UseQueryResult<Unit> {
-  const queryClient = useQueryClient();
-  return useQuery({
+  return useDetailQuery({
     queryKey: ['buildings', 'unit', id],
     queryFn: () => getUnit(id),
-    placeholderData: () => findListItem<Unit>(queryClient, listKey, id),
+    findCachedItem: (queryClient) => findListItem<Unit>(queryClient, listKey, id),
     enabled: id !== '',
   });
 }

@@ -9,6 +9,7 @@ import { ChipGroup, TabListScreen, type EmptyStateProps } from '@/components';
 import { PushExplanationCard } from '@/features/notifications/PushExplanationCard';
 import { SharedReportCards } from '@/features/reports/SharedReportCards';
 import { useNotices } from '@/hooks/queries/notices';
+import { useSharedReports } from '@/hooks/queries/sharedReports';
 import { useActiveBuilding } from '@/hooks/useMemberBuildings';
 
 import { BoardHeading } from './BoardHeading';
@@ -25,7 +26,9 @@ export function HomeScreen(): ReactElement {
 
   const isFiltered = searchText !== '' || type !== undefined;
   const pinnedCount = takeWhile(query.data ?? [], (notice) => notice.pinned).length;
-  const sharedReports = !isFiltered && <SharedReportCards buildingId={building.id} />;
+  // The cards are part of a recycled row, where a query would refetch on each mount.
+  const reports = useSharedReports(building.id).data;
+  const sharedReports = !isFiltered && <SharedReportCards reports={reports} />;
   const typeOptions = [
     { value: undefined, label: t('common.all') },
     ...noticeTypeValues.map((value) => ({ value, label: t(`notices.filters.${value}`) })),

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import type { SharedReport } from '@/api/types';
 import { Column } from '@/components';
-import { useSharedReports } from '@/hooks/queries/sharedReports';
 
 import { SharedReportCard } from './shared/SharedReportCard';
 
 /** A building's open shared reports, for the board. Renders nothing while there are none. */
-export function SharedReportCards({ buildingId }: { buildingId: string }): ReactElement | null {
-  const reports = useSharedReports(buildingId).data;
+export function SharedReportCards({ reports }: { reports?: SharedReport[] }): ReactElement | null {
   if (!reports?.length) {
     return null;
   }

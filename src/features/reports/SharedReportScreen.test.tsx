@@ -1,3 +1,4 @@
+import { useSharedReports } from '@/hooks/queries/sharedReports';
 import { screen } from '@testing-library/react-native';
 
 import type { Role, SharedReport } from '@/api/types';
@@ -20,8 +21,12 @@ function renderSharedReport(overrides: Partial<SharedReport> = {}, role: Role = 
   });
 }
 
+function BoardCards() {
+  return <SharedReportCards reports={useSharedReports(BUILDING_ID).data} />;
+}
+
 function renderBoardCards() {
-  return renderScreen(() => <SharedReportCards buildingId={BUILDING_ID} />, {
+  return renderScreen(BoardCards, {
     stubs: { 'GET /shared-reports': createPage([createSharedReport()]) },
   });
 }

@@ -3,28 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { revokeOtherSessions } from '@/api/services/account';
-import { ListRow, useConfirm } from '@/components';
-import { showErrorToast, showToast } from '@/hooks/toast';
+import { ListRow, useConfirmedAction } from '@/components';
+import { showErrorToast } from '@/hooks/toast';
 
 import { ProfileSection } from './ProfileSection';
 
 export function SecuritySection(): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const { confirmAndRun } = useConfirmedAction(showErrorToast);
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRevocation(): Promise<void> {
+    return confirmAndRun({
       icon: 'phone-portrait',
+      tone: 'primary',
       title: t('account.otherDevices.question'),
       message: t('account.otherDevices.message'),
       confirmLabel: t('auth.signOut'),
+      successMessage: t('account.otherDevices.done'),
+      run: revokeOtherSessions,
     });
-    if (isConfirmed) {
-      await revokeOtherSessions().then(
-        () => showToast(t('account.otherDevices.done')),
-        showErrorToast,
-      );
-    }
   }
 
   return (

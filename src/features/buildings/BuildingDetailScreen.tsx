@@ -2,7 +2,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailListScreen, ErrorBanner, goBack, MenuSheet, SearchField } from '@/components';
+import {
+  DetailListScreen,
+  ErrorBanner,
+  goBack,
+  MenuSheet,
+  SearchField,
+  useConfirmedAction,
+} from '@/components';
 import { useDeleteBuilding } from '@/hooks/queries/buildings';
 import { useUnits } from '@/hooks/queries/units';
 import { useMemberBuildings, type MemberBuilding } from '@/hooks/useMemberBuildings';
@@ -11,7 +18,6 @@ import { BuildingOverview } from './BuildingOverview';
 import { ManagementGuard } from './ManagementGuard';
 import { UnitCard } from './units/UnitCard';
 import { UnitDialog } from './units/UnitDialog';
-import { useConfirmedAction } from './useConfirmedAction';
 
 function BuildingDetail({ building }: { building: MemberBuilding }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Document, DocumentFolder } from '@/api/types';
-import { Card, goBack, ListRow, SelectSheet, useConfirm } from '@/components';
+import { Card, goBack, ListRow, SelectSheet, useConfirmedAction } from '@/components';
 import { useDeleteDocument, useUpdateDocument } from '@/hooks/queries/documents';
 import { showErrorToast, showToast } from '@/hooks/toast';
 
@@ -12,7 +12,7 @@ import { ReplaceFileRow } from './ReplaceFileRow';
 
 export function ManageDocumentCard({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const { confirmAndRun } = useConfirmedAction(showErrorToast);
   const updateDocument = useUpdateDocument(document.id).mutateAsync;
   const deleteDocument = useDeleteDocument(document.id).mutateAsync;
   const [openPrompt, setOpenPrompt] = useState<'rename' | 'move' | null>(null);
@@ -22,19 +22,15 @@ export function ManageDocumentCard({ document }: { document: Document }): ReactE
     showToast(t('documents.manage.moved', { folder: t(`documents.folders.${folder}`) }));
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return confirmAndRun({
       icon: 'trash',
-      tone: 'danger',
       title: t('documents.manage.deleteTitle'),
       message: t('documents.manage.deleteMessage', { title: document.title }),
       confirmLabel: t('common.delete'),
+      successMessage: t('documents.manage.deleted'),
+      run: () => deleteDocument().then(goBack),
     });
-    if (isConfirmed) {
-      await deleteDocument();
-      showToast(t('documents.manage.deleted'));
-      goBack();
-    }
   }
 
   return (
@@ -50,12 +46,7 @@ export function ManageDocumentCard({ document }: { document: Document }): ReactE
         onPress={() => setOpenPrompt('move')}
       />
       <ReplaceFileRow document={document} />
-      <ListRow
-        icon="trash"
-        tone="danger"
-        title={t('common.delete')}
-        onPress={() => confirmDeletion().catch(showErrorToast)}
-      />
+      <ListRow icon="trash" tone="danger" title={t('common.delete')} onPress={confirmDeletion} />
       {openPrompt === 'rename' && (
         <RenameDialog document={document} onClose={() => setOpenPrompt(null)} />
       )}

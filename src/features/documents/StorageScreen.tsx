@@ -14,10 +14,10 @@ import {
   QueryContent,
   Row,
   SectionHeader,
-  useConfirm,
+  useConfirmedAction,
 } from '@/components';
 import { useCachedFiles, useClearFileCache } from '@/hooks/queries/cachedFiles';
-import { showErrorToast, showToast } from '@/hooks/toast';
+import { showErrorToast } from '@/hooks/toast';
 import { formatFileSize } from '@/i18n/formatters';
 import type { StoredFile } from '@/services/fileStorage';
 
@@ -25,20 +25,18 @@ const LARGEST_FILE_COUNT = 10;
 
 function StorageUsage({ files }: { files: StoredFile[] }): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
-  const { mutateAsync, isPending } = useClearFileCache();
+  const { confirmAndRun, isPending } = useConfirmedAction(showErrorToast);
+  const clearFileCache = useClearFileCache().mutateAsync;
 
-  async function confirmClearing(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmClearing(): Promise<void> {
+    return confirmAndRun({
       icon: 'trash',
-      tone: 'danger',
       title: t('documents.storage.clearTitle'),
       message: t('documents.storage.clearMessage'),
       confirmLabel: t('documents.storage.clearConfirm'),
+      successMessage: t('documents.storage.cleared'),
+      run: clearFileCache,
     });
-    if (isConfirmed) {
-      await mutateAsync().then(() => showToast(t('documents.storage.cleared')), showErrorToast);
-    }
   }
 
   return (

@@ -1,13 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { closeListing, reopenListing } from '@/api/services/listings';
 import type { Listing } from '@/api/types';
-import { Button, Card, ListRow, Row, SwitchRow, useConfirm } from '@/components';
+import { Button, Card, ListRow, Row, SwitchRow, useConfirmedAction } from '@/components';
 import { useCacheListing, useReserveListing } from '@/hooks/queries/listings';
-import { showErrorToast, showToast } from '@/hooks/toast';
+import { showErrorToast } from '@/hooks/toast';
 import { formatDate } from '@/i18n/formatters';
 
 const STATUS_CHANGES = {
@@ -41,26 +40,21 @@ export function AuthorCard({ listing }: { listing: Listing }): ReactElement {
 /** The author's buttons for an open or closed listing. */
 export function AuthorButtons({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const { confirmAndRun, isPending } = useConfirmedAction(showErrorToast);
   const cacheListing = useCacheListing();
   const change = listing.status === 'open' ? 'close' : 'reopen';
   const { icon, changeStatus } = STATUS_CHANGES[change];
-  const { mutate, isPending } = useMutation({
-    mutationFn: (sendChange: typeof changeStatus) => sendChange(listing.id),
-    onSuccess: cacheListing,
-    onError: showErrorToast,
-  });
 
-  async function confirmChange(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmChange(): Promise<void> {
+    return confirmAndRun({
       icon,
+      tone: 'primary',
       title: t(`listings.${change}.title`),
       message: t(`listings.${change}.message`),
       confirmLabel: t(`listings.${change}.action`),
+      successMessage: t(`listings.${change}.done`),
+      run: () => changeStatus(listing.id).then(cacheListing),
     });
-    if (isConfirmed) {
-      mutate(changeStatus, { onSuccess: () => showToast(t(`listings.${change}.done`)) });
-    }
   }
 
   return (

@@ -2,37 +2,32 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '@/api/types';
-import { goBack, MenuSheet, useConfirm, type SheetProps } from '@/components';
+import { goBack, MenuSheet, useConfirmedAction, type SheetProps } from '@/components';
 import { FlagDialog } from '@/features/moderation/FlagDialog';
 import { RemoveListingDialog } from '@/features/moderation/RemoveListingDialog';
 import { useDeleteListing } from '@/hooks/queries/listings';
-import { showToast } from '@/hooks/toast';
+import { showErrorToast } from '@/hooks/toast';
 import { useMemberBuilding } from '@/hooks/useMemberBuildings';
 
 type ListingMenuProps = Omit<SheetProps, 'title'> & { listing: Listing; isAuthor: boolean };
 
 export function ListingMenu({ listing, isAuthor, ...sheetProps }: ListingMenuProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const { confirmAndRun } = useConfirmedAction(showErrorToast);
   const isPropertyManager = useMemberBuilding(listing.buildingId)?.isPropertyManager ?? false;
   const [openDialog, setOpenDialog] = useState<'flag' | 'remove' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
-  const deletion = useDeleteListing(listing.id, () => {
-    goBack();
-    showToast(t('listings.delete.done'));
-  });
+  const deleteListing = useDeleteListing(listing.id).mutateAsync;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return confirmAndRun({
       icon: 'trash',
-      tone: 'danger',
       title: t('listings.delete.title'),
       message: t('listings.delete.message'),
       confirmLabel: t('common.delete'),
+      successMessage: t('listings.delete.done'),
+      run: () => deleteListing().then(goBack),
     });
-    if (isConfirmed) {
-      deletion.mutate();
-    }
   }
 
   return (

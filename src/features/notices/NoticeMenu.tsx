@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Notice } from '@/api/types';
-import { goBack, MenuSheet, useConfirm, type SheetProps } from '@/components';
+import { goBack, MenuSheet, useConfirmedAction, type SheetProps } from '@/components';
 import { useDeleteNotice, useUpdateNotice } from '@/hooks/queries/notices';
 import { showErrorToast, showToast } from '@/hooks/toast';
 
@@ -13,7 +13,7 @@ type NoticeMenuProps = Omit<SheetProps, 'title'> & { notice: Notice };
 
 export function NoticeMenu({ notice, ...sheetProps }: NoticeMenuProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const { confirmAndRun } = useConfirmedAction(showErrorToast);
   const updateNotice = useUpdateNotice(notice.id).mutateAsync;
   const deleteNotice = useDeleteNotice(notice.id).mutateAsync;
   const isUpcoming =
@@ -29,20 +29,16 @@ export function NoticeMenu({ notice, ...sheetProps }: NoticeMenuProps): ReactEle
     showToast(t(notice.pinned ? 'notices.menu.unpinned' : 'notices.menu.pinned'));
   }
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRemoval(): Promise<void> {
+    return confirmAndRun({
       icon: 'trash',
-      tone: 'danger',
       title: t(`notices.${removal}.title`),
       message: t(`notices.${removal}.message`),
       confirmLabel: t(`notices.${removal}.action`),
       cancelLabel: t('notices.menu.keep'),
+      successMessage: t(`notices.${removal}.done`),
+      run: () => deleteNotice().then(goBack),
     });
-    if (isConfirmed) {
-      await deleteNotice();
-      showToast(t(`notices.${removal}.done`));
-      goBack();
-    }
   }
 
   return (
@@ -64,7 +60,7 @@ export function NoticeMenu({ notice, ...sheetProps }: NoticeMenuProps): ReactEle
           icon: 'trash',
           destructive: true,
           label: t(`notices.${removal}.action`),
-          onPress: () => confirmRemoval().catch(showErrorToast),
+          onPress: confirmRemoval,
         },
       ]}
     />

@@ -14,11 +14,11 @@ import {
   Row,
   SectionHeader,
   Sheet,
-  useConfirm,
+  useConfirmedAction,
 } from '@/components';
 import { useShareGeneratedFile } from '@/hooks/queries/cachedFiles';
 import { useNoticeReach, useRemindUnreadMembers } from '@/hooks/queries/notices';
-import { showErrorToast, showToast } from '@/hooks/toast';
+import { showErrorToast } from '@/hooks/toast';
 import { formatDateTime } from '@/i18n/formatters';
 import { createStyles, radius, useTheme, type Tone } from '@/theme';
 
@@ -74,19 +74,19 @@ function UnitsWithoutApp({ unitLabels }: { unitLabels: string[] }): ReactElement
 
 function RemindButton({ noticeId }: { noticeId: string }): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
-  const { mutateAsync, isPending } = useRemindUnreadMembers(noticeId);
+  const { confirmAndRun, isPending } = useConfirmedAction(showErrorToast);
+  const remindUnreadMembers = useRemindUnreadMembers(noticeId).mutateAsync;
 
-  async function confirmReminder(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmReminder(): Promise<void> {
+    return confirmAndRun({
       icon: 'notifications',
+      tone: 'primary',
       title: t('notices.reach.remindTitle'),
       message: t('notices.reach.remindMessage'),
       confirmLabel: t('notices.reach.remindConfirm'),
+      successMessage: t('notices.reach.reminderSent'),
+      run: remindUnreadMembers,
     });
-    if (isConfirmed) {
-      await mutateAsync().then(() => showToast(t('notices.reach.reminderSent')), showErrorToast);
-    }
   }
 
   return (

@@ -11,10 +11,10 @@ import {
   DetailListScreen,
   ListRow,
   Row,
-  useConfirm,
+  useConfirmedAction,
 } from '@/components';
 import { useDeletionRequests, useProcessDeletionRequest } from '@/hooks/queries/deletionRequests';
-import { showErrorToast, showToast } from '@/hooks/toast';
+import { showErrorToast } from '@/hooks/toast';
 import { countDaysFromToday, formatDate, joinCaption } from '@/i18n/formatters';
 
 import { TopicRow } from './TopicRow';
@@ -56,19 +56,17 @@ export function DeletionRequestListScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useDeletionRequests();
   const erasure = useProcessDeletionRequest();
-  const requestConfirmation = useConfirm();
+  const { confirmAndRun } = useConfirmedAction(showErrorToast);
 
-  async function confirmErasure({ id, displayName }: DeletionRequest): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmErasure({ id, displayName }: DeletionRequest): Promise<void> {
+    return confirmAndRun({
       icon: 'trash',
-      tone: 'danger',
       title: t('privacy.queue.question', { name: displayName }),
       message: t('privacy.queue.consequences'),
       confirmLabel: t('privacy.queue.confirm'),
+      successMessage: t('privacy.queue.done'),
+      run: () => erasure.mutateAsync(id),
     });
-    if (isConfirmed) {
-      await erasure.mutateAsync(id).then(() => showToast(t('privacy.queue.done')), showErrorToast);
-    }
   }
 
   return (

@@ -59,18 +59,10 @@ export function useReserveListing(listing: Listing): UseMutationResult<Listing, 
   });
 }
 
-/** Calls `onDeleted` even if a socket event has unmounted the caller before the response arrives. */
-export function useDeleteListing(
-  id: string,
-  onDeleted: () => void,
-): UseMutationResult<void, unknown, void> {
+export function useDeleteListing(id: string): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteListing(id),
-    onSuccess() {
-      onDeleted();
-      void queryClient.invalidateQueries({ queryKey: ['listings'] });
-    },
-    onError: showErrorToast,
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['listings'] }),
   });
 }

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import type { Invitation } from '@/api/types';
-import { MenuSheet } from '@/components';
+import { MenuSheet, useConfirmedAction } from '@/components';
 import { useReissueInvitation, useRevokeInvitation } from '@/hooks/queries/invitations';
 import { showErrorToast } from '@/hooks/toast';
 import { joinCaption } from '@/i18n/formatters';
 
-import { useConfirmedAction } from '../useConfirmedAction';
 import { formatCode } from './InvitationCard';
 import { useDeliveryActions } from './useDeliveryActions';
 

@@ -3,12 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '@/api/types';
-import { AppText, Button, Card, ErrorBanner, goBack, Row, SectionHeader } from '@/components';
+import {
+  AppText,
+  Button,
+  Card,
+  ErrorBanner,
+  goBack,
+  Row,
+  SectionHeader,
+  useConfirmedAction,
+} from '@/components';
 import { useRemoveMember } from '@/hooks/queries/members';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { MoveOutButton } from '../units/MoveOutButton';
-import { useConfirmedAction } from '../useConfirmedAction';
 
 /** The actions that end a membership. */
 export function MemberActions({ member }: { member: Member }): ReactElement {

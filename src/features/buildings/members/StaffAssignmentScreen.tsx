@@ -3,14 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BuildingSummary, Member } from '@/api/types';
-import { Badge, Card, DetailListScreen, ErrorBanner, Icon, SearchField } from '@/components';
+import {
+  Badge,
+  Card,
+  DetailListScreen,
+  ErrorBanner,
+  Icon,
+  SearchField,
+  useConfirmedAction,
+} from '@/components';
 import { useManagedBuildings } from '@/hooks/queries/buildings';
 import { useAssignStaff, useMember } from '@/hooks/queries/members';
 import { showErrorToast } from '@/hooks/toast';
 import { joinCaption } from '@/i18n/formatters';
 
 import { BuildingRow } from '../BuildingRow';
-import { useConfirmedAction } from '../useConfirmedAction';
 
 export function StaffAssignmentScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UnitRole } from '@/api/types';
-import { Button } from '@/components';
+import { Button, useConfirmedAction } from '@/components';
 import { useRecordMoveOut } from '@/hooks/queries/members';
 import { showErrorToast } from '@/hooks/toast';
-
-import { useConfirmedAction } from '../useConfirmedAction';
 
 type MoveOutButtonProps = {
   occupancyId: string;

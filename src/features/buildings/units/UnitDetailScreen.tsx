@@ -10,12 +10,12 @@ import {
   MenuSheet,
   OfflineBanner,
   QueryContent,
+  useConfirmedAction,
 } from '@/components';
 import { useDeleteUnit, useUnit } from '@/hooks/queries/units';
 import type { MemberBuilding } from '@/hooks/useMemberBuildings';
 
 import { ManagementGuard } from '../ManagementGuard';
-import { useConfirmedAction } from '../useConfirmedAction';
 import { HouseholdCard } from './HouseholdCard';
 import { UnitDialog } from './UnitDialog';
 

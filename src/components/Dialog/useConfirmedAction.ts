@@ -1,18 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useConfirm, type DialogContent } from '@/components';
 import { showToast } from '@/hooks/toast';
+
+import { useConfirm } from './ConfirmProvider';
+import type { DialogContent } from './Dialog';
 
 type Action = DialogContent & { successMessage: string; run(): Promise<unknown> };
 
-export type ConfirmedAction = {
+type ConfirmedAction = {
   confirmAndRun(action: Action): Promise<void>;
   isPending: boolean;
   /** The refusal of the last action, for an ErrorBanner. */
   error: unknown;
 };
 
-/** Asks before a destructive action, runs it, and confirms it with a toast. */
+/**
+ * Asks before an action, runs it, and confirms it with a toast, also if the caller has unmounted.
+ * The dialog's tone defaults to "danger".
+ */
 export function useConfirmedAction(onError?: (error: unknown) => void): ConfirmedAction {
   const requestConfirmation = useConfirm();
   const { mutate, isPending, error } = useMutation({

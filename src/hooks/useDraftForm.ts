@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
-import { deleteDraft, saveDraft } from '@/redux/slices/drafts';
+import { deleteDraft, saveDraft, selectDraft } from '@/redux/slices/drafts';
 import { useAppSelector, useAppStore } from '@/redux/store';
 
 import { useCurrentUser } from './useCurrentUser';
@@ -31,10 +31,10 @@ export function useDraftForm<Values extends FieldValues>({
 }: DraftFormOptions<Values>): DraftForm<Values> {
   const store = useAppStore();
   const userId = useCurrentUser().id;
-  const hasDraft = useAppSelector(({ drafts }) => drafts.byUserId[userId]?.[key] !== undefined);
+  const hasDraft = useAppSelector((state) => selectDraft(state, { userId, key }) !== undefined);
   const [defaultValues] = useState<DefaultValues<Values>>(() => ({
     ...createDefaults(),
-    ...(JSON.parse(store.getState().drafts.byUserId[userId]?.[key] ?? '{}') as object),
+    ...(JSON.parse(selectDraft(store.getState(), { userId, key }) ?? '{}') as object),
   }));
   const form = useForm<Values>({ defaultValues, resolver: zodResolver(schema) });
 

@@ -53,11 +53,14 @@ export function useMemberBuildings(): MemberBuilding[] {
   return useAppSelector(selectMemberBuildings);
 }
 
+export function selectActiveBuilding(state: RootState): MemberBuilding | undefined {
+  const buildings = selectMemberBuildings(state);
+  return buildings.find(({ id }) => id === state.settings.activeBuildingId) ?? buildings[0];
+}
+
 /** The building chosen in the switcher. Only the routes under /account render without one. */
 export function useActiveBuilding(): MemberBuilding {
-  const buildings = useMemberBuildings();
-  const activeBuildingId = useAppSelector((state) => state.settings.activeBuildingId);
-  const building = buildings.find(({ id }) => id === activeBuildingId) ?? buildings[0];
+  const building = useAppSelector(selectActiveBuilding);
   if (!building) {
     throw new Error('useActiveBuilding requires a user with a membership');
   }

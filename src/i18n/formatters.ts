@@ -16,6 +16,10 @@ const getFormatter = memoize(
   { getCacheKey: (options) => JSON.stringify(options) },
 );
 
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
   const locale = i18n.language === 'de' ? 'de-DE' : 'en-GB';
   return getFormatter({ locale, ...options }).format(new Date(instant));
@@ -64,6 +68,12 @@ export function formatDay(instant: Instant, timeZone?: string): string {
     default:
       return `${formatInstant(instant, { weekday: 'short', timeZone })}, ${formatDate(instant, timeZone)}`;
   }
+}
+
+/** "Today", "Yesterday", "Tomorrow" or "12 Jan". */
+export function formatShortDay(instant: Instant, timeZone?: string): string {
+  const isNearToday = Math.abs(countDaysFromToday(instant, timeZone)) <= 1;
+  return isNearToday ? formatDay(instant, timeZone) : formatDate(instant, timeZone);
 }
 
 /** "Today, 8:14" */

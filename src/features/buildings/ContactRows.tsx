@@ -2,13 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Contact } from '@/api/types';
 import { AppText, Button, Column, Row } from '@/components';
+import { toTelUrl } from '@/utils/phoneNumbers';
 
 import { useOpenUrl } from './useOpenUrl';
-
-/** The "(0)" in "+49 (0)30 …" is not dialled. */
-function toTelUrl(phone: string): string {
-  return `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
-}
 
 export function ContactRows({ contacts }: { contacts: Contact[] }): ReactElement[] {
   const openUrl = useOpenUrl();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits';
 import { SelectField, TextField } from '@/components';
+import { getDeviceTimeZone } from '@/i18n/formatters';
 import { createTextSchema } from '@/utils/validation';
 
 // Hermes has no Intl.supportedValuesOf, so any other zone is typed.
@@ -15,10 +16,6 @@ const COMMON_TIME_ZONES = [
   'Europe/Athens',
   'America/New_York',
 ];
-
-export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 function isTimeZone(timeZone: string): boolean {
   const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));

@@ -2,7 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import { compact, uniq } from 'es-toolkit';
 
 import { createBuildingQuery } from '@/hooks/queries/buildings';
-import { useMemberBuildings } from '@/hooks/useMemberBuildings';
+import { selectActiveBuilding, useMemberBuildings } from '@/hooks/useMemberBuildings';
 import { useAppSelector } from '@/redux/store';
 
 const MAX_BUILDING_COUNT = 20;
@@ -13,8 +13,7 @@ const MAX_BUILDING_COUNT = 20;
  */
 export function useBuildingSync(): void {
   const buildings = useMemberBuildings();
-  const activeBuildingId = useAppSelector((state) => state.settings.activeBuildingId);
-  const activeBuilding = buildings.find(({ id }) => id === activeBuildingId) ?? buildings[0];
+  const activeBuilding = useAppSelector(selectActiveBuilding);
   const onSiteBuildings = buildings.filter(({ memberships }) =>
     memberships.some(({ role }) => role !== 'property_manager'),
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Conversation } from '@/api/types';
 import { AppText, Avatar, Card, Column, CountBadge, Row } from '@/components';
-import { countDaysFromToday, formatDate, formatDay, formatTime } from '@/i18n/formatters';
+import { countDaysFromToday, formatShortDay, formatTime } from '@/i18n/formatters';
 import { createStyles } from '@/theme';
 
 import { ConversationPreview } from './ConversationPreview';
@@ -13,14 +13,7 @@ import { StaffBadge } from './StaffBadge';
 
 /** "9:12", "Yesterday" or "4 Jan". */
 function formatLastMessageTime(instant: string): string {
-  switch (countDaysFromToday(instant)) {
-    case 0:
-      return formatTime(instant);
-    case -1:
-      return formatDay(instant);
-    default:
-      return formatDate(instant);
-  }
+  return countDaysFromToday(instant) === 0 ? formatTime(instant) : formatShortDay(instant);
 }
 
 export function ConversationCard({ conversation }: { conversation: Conversation }): ReactElement {

@@ -6,7 +6,7 @@ import type { Listing } from '@/api/types';
 import { Badge, CategoryArt, PhotoImage, PhotoViewer, Row, Touchable } from '@/components';
 import { radius, spacing } from '@/theme';
 
-import { CATEGORY_APPEARANCE } from './appearance';
+import { CATEGORY_APPEARANCES } from './appearance';
 
 function PhotoPager({ photoKeys }: Pick<Listing, 'photoKeys'>): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function ListingGallery({
   return photoKeys.length > 0 ? (
     <PhotoPager key={photoKeys.join()} photoKeys={photoKeys} />
   ) : (
-    <CategoryArt {...CATEGORY_APPEARANCE[category]} iconSize={52} style={styles.art} />
+    <CategoryArt {...CATEGORY_APPEARANCES[category]} iconSize={52} style={styles.art} />
   );
 }
 

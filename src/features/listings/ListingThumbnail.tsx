@@ -4,7 +4,7 @@ import type { ListingCategory } from '@/api/types';
 import { CategoryArt, PhotoImage } from '@/components';
 import { radius } from '@/theme';
 
-import { CATEGORY_APPEARANCE } from './appearance';
+import { CATEGORY_APPEARANCES } from './appearance';
 
 type ListingThumbnailProps = {
   category: ListingCategory;
@@ -23,7 +23,7 @@ export function ListingThumbnail({
     <PhotoImage photo={photoKey} style={shape} />
   ) : (
     <CategoryArt
-      {...CATEGORY_APPEARANCE[category]}
+      {...CATEGORY_APPEARANCES[category]}
       iconSize={Math.round(size * 0.4)}
       style={shape}
     />

@@ -7,7 +7,7 @@ import { AppText, Card, ListRow, Sheet, SwitchRow } from '@/components';
 import { useListingSubscriptions } from '@/hooks/queries/listingSubscriptions';
 import { joinCaption } from '@/i18n/formatters';
 
-import { CATEGORY_APPEARANCE, formatTopic, KINDS_IN_DISPLAY_ORDER } from './appearance';
+import { CATEGORY_APPEARANCES, formatTopic, KINDS_IN_DISPLAY_ORDER } from './appearance';
 
 const TOPICS: ListingSubscription[] = KINDS_IN_DISPLAY_ORDER.flatMap((kind) =>
   listingCategoryValues.map((category) => ({ kind, category })),
@@ -35,7 +35,7 @@ export function SubscriptionSettings(): ReactElement {
         {TOPICS.map((topic) => (
           <SwitchRow
             key={`${topic.kind}:${topic.category}`}
-            {...CATEGORY_APPEARANCE[topic.category]}
+            {...CATEGORY_APPEARANCES[topic.category]}
             title={formatTopic(topic)}
             value={isSubscribed(topic)}
             onChange={(subscribed) => setSubscribed(topic, subscribed)}

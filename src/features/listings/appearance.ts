@@ -7,7 +7,7 @@ export const KINDS_IN_DISPLAY_ORDER: ListingKind[] = ['offered', 'wanted'];
 
 export const KIND_TONES: Record<ListingKind, Tone> = { offered: 'success', wanted: 'accent' };
 
-export const CATEGORY_APPEARANCE: Record<ListingCategory, { icon: IconName; tone: Tone }> = {
+export const CATEGORY_APPEARANCES: Record<ListingCategory, { icon: IconName; tone: Tone }> = {
   services: { icon: 'people', tone: 'accent' },
   parking: { icon: 'car', tone: 'primary' },
   items: { icon: 'cube', tone: 'success' },

@@ -4,13 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Notice } from '@/api/types';
 import { AppText, Card, Column, Icon, Row, UnreadDot } from '@/components';
-import {
-  countDaysFromToday,
-  formatDate,
-  formatDay,
-  formatTimeRange,
-  joinCaption,
-} from '@/i18n/formatters';
+import { formatShortDay, formatTimeRange, joinCaption } from '@/i18n/formatters';
 import { createStyles } from '@/theme';
 
 import { NoticeBadges } from './NoticeBadges';
@@ -32,7 +26,6 @@ export function NoticeCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { publishedAt, startsAt, endsAt, attachments } = notice;
-  const isNearToday = Math.abs(countDaysFromToday(publishedAt, timeZone)) <= 1;
   const footnote = joinCaption(
     attachments.length > 0 && t('notices.attachmentCount', { count: attachments.length }),
     notice.editedAt && t('notices.edited'),
@@ -50,7 +43,7 @@ export function NoticeCard({
         </Row>
         <Row style={styles.date}>
           <AppText variant="caption" color="secondary">
-            {(isNearToday ? formatDay : formatDate)(publishedAt, timeZone)}
+            {formatShortDay(publishedAt, timeZone)}
           </AppText>
           {!notice.read && !notice.scheduled && <UnreadDot />}
         </Row>

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { Button, Card, ListRow, Row } from '@/components';
 import { updateSettings } from '@/redux/slices/settings';
-import { useAppSelector, useAppStore } from '@/redux/store';
+import { useAppSelector } from '@/redux/store';
 
 import { usePushPermission, useRequestPushPermission } from './usePushPermission';
 
 /** Explains pushes before the system's prompt, until the user has answered once. */
 export function PushExplanationCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { dispatch } = useAppStore();
+  const dispatch = useDispatch();
   const hasSeenExplanation = useAppSelector((state) => state.settings.hasSeenPushExplanation);
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();

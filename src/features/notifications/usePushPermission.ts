@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDispatch } from 'react-redux';
 
 import { useAdapters } from '@/context/runtime';
 import { updateSettings } from '@/redux/slices/settings';
-import { useAppStore } from '@/redux/store';
 import type { PushPermission } from '@/services/pushNotifications';
 
 const PERMISSION_KEY = ['pushPermission'];
@@ -21,7 +21,7 @@ export function usePushPermission(): PushPermission | undefined {
 export function useRequestPushPermission(): () => void {
   const { pushNotifications } = useAdapters();
   const queryClient = useQueryClient();
-  const { dispatch } = useAppStore();
+  const dispatch = useDispatch();
   return useMutation({
     mutationFn: () => pushNotifications.requestPermission(),
     onSuccess(permission) {

@@ -18,8 +18,8 @@ export type ArticleFilters = Omit<QueryParams<'listArticles'>, 'cursor' | 'limit
 
 type ArticleFlags = Partial<Pick<ArticleSummary, 'read' | 'saved'>>;
 
-const listKey = ['articles', 'list'];
-const detailKey = ['articles', 'detail'];
+const LIST_KEY = ['articles', 'list'];
+const DETAIL_KEY = ['articles', 'detail'];
 
 /** Holds summaries only. Each body has its own query, so a full cache drops bodies one by one. */
 const offlineArticlesQuery = queryOptions({
@@ -40,7 +40,7 @@ const offlineArticlesQuery = queryOptions({
 function createArticleQuery(id: string, summary?: ArticleSummary): UseQueryOptions<Article> {
   const isPreferred = summary?.saved || Boolean(summary?.reportCategories.length);
   return {
-    queryKey: [...detailKey, id],
+    queryKey: [...DETAIL_KEY, id],
     queryFn: () => getArticle(id),
     meta: { offlinePriority: isPreferred ? 'normal' : 'low' },
   };
@@ -48,8 +48,8 @@ function createArticleQuery(id: string, summary?: ArticleSummary): UseQueryOptio
 
 /** Drops every unobserved list and article, since any of them can hold a withdrawn article. */
 function replaceCachedArticles(queryClient: QueryClient, articles: Article[]): void {
-  queryClient.removeQueries({ queryKey: listKey, type: 'inactive' });
-  queryClient.removeQueries({ queryKey: detailKey, type: 'inactive' });
+  queryClient.removeQueries({ queryKey: LIST_KEY, type: 'inactive' });
+  queryClient.removeQueries({ queryKey: DETAIL_KEY, type: 'inactive' });
   // The snapshot prefers the most recently updated queries, so the newest article is stored last.
   for (const article of [...articles].reverse()) {
     // setQueryData would create the query without its offlinePriority.
@@ -64,10 +64,10 @@ function setCachedFlags(queryClient: QueryClient, id: string, flags: ArticleFlag
   const applyFlags = <Item extends ArticleSummary>(article: Item): Item =>
     article.id === id ? { ...article, ...flags } : article;
 
-  updateListItem<ArticleSummary>(queryClient, listKey, id, flags);
+  updateListItem<ArticleSummary>(queryClient, LIST_KEY, id, flags);
   queryClient.setQueryData(offlineArticlesQuery.queryKey, (articles) => articles?.map(applyFlags));
   queryClient.setQueriesData<Article>(
-    { queryKey: detailKey },
+    { queryKey: DETAIL_KEY },
     (article) => article && applyFlags({ ...article, related: article.related.map(applyFlags) }),
   );
   return () =>
@@ -80,7 +80,7 @@ function setCachedFlags(queryClient: QueryClient, id: string, flags: ArticleFlag
 
 export function useArticles(filters: ArticleFilters): PagedQuery<ArticleSummary> {
   return usePagedQuery({
-    queryKey: [...listKey, filters],
+    queryKey: [...LIST_KEY, filters],
     fetchPage: (cursor) => listArticles({ ...filters, cursor }),
   });
 }
@@ -91,7 +91,7 @@ export function useOfflineArticles(): ArticleSummary[] | undefined {
 }
 
 export function getCachedArticle(queryClient: QueryClient, id: string): Article | undefined {
-  return queryClient.getQueryData([...detailKey, id]);
+  return queryClient.getQueryData([...DETAIL_KEY, id]);
 }
 
 /** While `isPlaceholderData` is true, the article has no body yet. */
@@ -99,7 +99,7 @@ export function useArticle(id: string): UseQueryResult<Article> {
   const queryClient = useQueryClient();
   const summary =
     useOfflineArticles()?.find((article) => article.id === id) ??
-    findListItem<ArticleSummary>(queryClient, listKey, id);
+    findListItem<ArticleSummary>(queryClient, LIST_KEY, id);
   return useQuery({
     ...createArticleQuery(id, summary),
     placeholderData: summary && { ...summary, bodyMarkdown: '', related: [] },
@@ -123,7 +123,7 @@ export function useToggleArticleSaved(): (article: ArticleSummary) => void {
     mutationFn: ({ id, saved }: ArticleSummary) => setArticleSaved(id, !saved),
     onMutate: ({ id, saved }) => setCachedFlags(queryClient, id, { saved: !saved }),
     onSuccess() {
-      void queryClient.invalidateQueries({ queryKey: listKey });
+      void queryClient.invalidateQueries({ queryKey: LIST_KEY });
       void queryClient.invalidateQueries({ queryKey: offlineArticlesQuery.queryKey });
     },
     onError(error, _article, rollBack) {

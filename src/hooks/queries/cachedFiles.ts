@@ -29,7 +29,7 @@ export type RemoteFile = {
 };
 
 /** A file that the server generates for each request, such as a PDF. */
-export type GeneratedFile = { url: string; params?: object; fileName: string; mimeType: string };
+type GeneratedFile = { url: string; params?: object; fileName: string; mimeType: string };
 
 export type CachedFile = {
   isSaved: boolean;
@@ -45,7 +45,7 @@ const GENERATED_FILE_DIRECTORY = `${DOWNLOAD_DIRECTORY}/generated`;
 // File systems allow 255 bytes, and a code point takes up to four.
 const MAX_FILE_NAME_LENGTH = 60;
 
-export const cachedFilesKey = ['cachedFiles'];
+const CACHED_FILES_KEY = ['cachedFiles'];
 
 /** Keeps the end of a long name, because viewers rely on the extension. */
 function toSafeFileName(fileName: string): string {
@@ -56,7 +56,7 @@ function toSafeFileName(fileName: string): string {
 export function useCachedFiles(): UseQueryResult<StoredFile[]> {
   const { fileStorage } = useAdapters();
   return useQuery({
-    queryKey: cachedFilesKey,
+    queryKey: CACHED_FILES_KEY,
     queryFn: () => fileStorage.listFiles(FILE_CACHE_DIRECTORY),
   });
 }
@@ -81,7 +81,7 @@ export function useFileCacheEviction(): UseQueryResult<string[]> {
     await Promise.all(
       evictedKeys.map((key) => fileStorage.deleteDirectory(`${FILE_CACHE_DIRECTORY}/${key}`)),
     );
-    await queryClient.invalidateQueries({ queryKey: cachedFilesKey });
+    await queryClient.invalidateQueries({ queryKey: CACHED_FILES_KEY });
     return evictedKeys;
   }
 
@@ -94,7 +94,7 @@ export function useClearFileCache(): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => fileStorage.deleteDirectory(FILE_CACHE_DIRECTORY),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: cachedFilesKey }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: CACHED_FILES_KEY }),
   });
 }
 
@@ -119,7 +119,7 @@ export function useCachedFile(file: RemoteFile, onOpen?: () => void): CachedFile
       expectedBytes: file.sizeBytes,
       onProgress: (receivedBytes) => setProgress(receivedBytes / file.sizeBytes),
     }).finally(() => setProgress(null));
-    await queryClient.invalidateQueries({ queryKey: cachedFilesKey });
+    await queryClient.invalidateQueries({ queryKey: CACHED_FILES_KEY });
   }
 
   async function openInViewer(): Promise<void> {

@@ -13,14 +13,14 @@ import { createBuildingWriteHook } from './buildingWrites';
 import { useDetailQuery } from './detail';
 import { findListItem, usePagedQuery, type PagedQuery } from './pagination';
 
-const listKey = ['buildings', 'members'];
+const LIST_KEY = ['buildings', 'members'];
 
 export function useMembers(
   buildingId: string,
   filters: QueryParams<'listMembers'>,
 ): PagedQuery<Member> {
   return usePagedQuery({
-    queryKey: [...listKey, buildingId, filters],
+    queryKey: [...LIST_KEY, buildingId, filters],
     fetchPage: (cursor) => listMembers(buildingId, { ...filters, cursor }),
   });
 }
@@ -29,7 +29,7 @@ export function useMember(membershipId: string): UseQueryResult<Member> {
   return useDetailQuery({
     queryKey: ['buildings', 'member', membershipId],
     queryFn: () => getMember(membershipId),
-    findCachedItem: (queryClient) => findListItem<Member>(queryClient, listKey, membershipId),
+    findCachedItem: (queryClient) => findListItem<Member>(queryClient, LIST_KEY, membershipId),
   });
 }
 

@@ -1,20 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { InfiniteData, QueryClient, UseMutationResult } from '@tanstack/react-query';
+import type { QueryClient, UseMutationResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { listNotifications, markNotificationsRead } from '@/api/services/notifications';
-import type {
-  MarkNotificationsReadRequest,
-  Notification,
-  NotificationPage,
-  UnreadCounts,
-} from '@/api/types';
+import type { MarkNotificationsReadRequest, Notification, UnreadCounts } from '@/api/types';
 import { useRuntime } from '@/context/runtime';
 import { combineCleanups, type Cleanup } from '@/utils/cleanup';
 
 import { unreadCountsQuery } from './counts';
-import { usePagedQuery, type PagedQuery } from './pagination';
+import { updateListItems, usePagedQuery, type PagedQuery } from './pagination';
 
 const LIST_KEY = ['notifications', 'list'];
 const COUNTS_KEY = unreadCountsQuery.queryKey;
@@ -34,13 +29,8 @@ function markCachedEntriesRead(queryClient: QueryClient, { id }: ReadSelection):
   const snapshots = [LIST_KEY, COUNTS_KEY].flatMap((queryKey) =>
     queryClient.getQueriesData({ queryKey }),
   );
-  const markPage = (page: NotificationPage): NotificationPage => ({
-    ...page,
-    items: page.items.map((item) => (!id || item.id === id ? { ...item, read: true } : item)),
-  });
-  queryClient.setQueriesData<InfiniteData<NotificationPage>>(
-    { queryKey: LIST_KEY },
-    (data) => data && { ...data, pages: data.pages.map(markPage) },
+  updateListItems<Notification>(queryClient, LIST_KEY, (item) =>
+    !id || item.id === id ? { ...item, read: true } : item,
   );
   queryClient.setQueryData(
     COUNTS_KEY,

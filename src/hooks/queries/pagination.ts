@@ -19,7 +19,6 @@ type PagedQueryOptions<Item> = {
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
   /** Omit it for search results, which are not worth storing. */
   offlinePriority?: OfflinePriority;
-  enabled?: boolean;
 };
 
 function flattenPages<Item>({ pages }: Pages<Item>): Item[] {
@@ -30,7 +29,6 @@ export function usePagedQuery<Item>({
   queryKey,
   fetchPage,
   offlinePriority,
-  enabled,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
@@ -39,7 +37,6 @@ export function usePagedQuery<Item>({
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
     meta: { offlinePriority },
-    enabled,
   });
 }
 
@@ -55,22 +52,30 @@ export function findListItem<Item extends { id: string }>(
     .find((item) => item.id === id);
 }
 
-/** Changes an item in every cached list under `listKey`. Returns the function that undoes it. */
-export function updateListItem<Item extends { id: string }>(
+/** Replaces each item of every cached list under `listKey` with the result of `update`. */
+export function updateListItems<Item>(
   queryClient: QueryClient,
   listKey: QueryKey,
-  id: string,
-  changes: Partial<Item>,
-): () => void {
-  const previousItem = findListItem<Item>(queryClient, listKey, id);
-  const applyChanges = (item: Item): Item => (item.id === id ? { ...item, ...changes } : item);
+  update: (item: Item) => Item,
+): void {
   queryClient.setQueriesData<Pages<Item>>(
     { queryKey: listKey },
     (data) =>
       data && {
         ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(applyChanges) })),
+        pages: data.pages.map((page) => ({ ...page, items: page.items.map(update) })),
       },
   );
-  return () => void updateListItem<Item>(queryClient, listKey, id, previousItem ?? {});
+}
+
+/** Changes one item in every cached list under `listKey`. */
+export function updateListItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  listKey: QueryKey,
+  id: string,
+  changes: Partial<Item>,
+): void {
+  updateListItems<Item>(queryClient, listKey, (item) =>
+    item.id === id ? { ...item, ...changes } : item,
+  );
 }

@@ -30,13 +30,13 @@ export type ReportFilters = Omit<QueryParams<'listReports'>, 'cursor' | 'limit'>
 
 const COMMENT_PAGE_SIZE = 100;
 
-const listKey = ['reports', 'list'];
-const detailKey = ['reports', 'detail'];
-const commentsKey = ['reports', 'comments'];
+const LIST_KEY = ['reports', 'list'];
+const DETAIL_KEY = ['reports', 'detail'];
+const COMMENTS_KEY = ['reports', 'comments'];
 
 export function useReports(filters: ReportFilters): PagedQuery<ReportSummary> {
   return usePagedQuery({
-    queryKey: [...listKey, filters],
+    queryKey: [...LIST_KEY, filters],
     fetchPage: (cursor) => listReports({ ...filters, cursor }),
     offlinePriority: filters.q ? undefined : 'high',
   });
@@ -56,10 +56,10 @@ export function useReportCounts(buildingId: string | undefined): UseQueryResult<
  */
 export function useReport(id: string): UseQueryResult<Report> {
   return useDetailQuery({
-    queryKey: [...detailKey, id],
+    queryKey: [...DETAIL_KEY, id],
     queryFn: () => getReport(id),
     findCachedItem(queryClient): Report | undefined {
-      const summary = findListItem<ReportSummary>(queryClient, listKey, id);
+      const summary = findListItem<ReportSummary>(queryClient, LIST_KEY, id);
       return (
         summary && {
           ...summary,
@@ -78,7 +78,7 @@ export function useReport(id: string): UseQueryResult<Report> {
 
 export function useReportComments(reportId: string): PagedQuery<ReportComment> {
   return usePagedQuery({
-    queryKey: [...commentsKey, reportId],
+    queryKey: [...COMMENTS_KEY, reportId],
     fetchPage: (cursor) => listReportComments(reportId, { cursor, limit: COMMENT_PAGE_SIZE }),
     offlinePriority: 'normal',
   });
@@ -99,7 +99,7 @@ export function useReportMutation<Request = void>(
 /** Finds the id that the server gave to a report from the outbox. */
 export function findReportId(queryClient: QueryClient, clientId: string): string | undefined {
   return queryClient
-    .getQueriesData<Report>({ queryKey: detailKey })
+    .getQueriesData<Report>({ queryKey: DETAIL_KEY })
     .map(([, report]) => report)
     .find((report) => report?.clientId === clientId)?.id;
 }
@@ -111,8 +111,8 @@ export function refetchReports(queryClient: QueryClient): Promise<void> {
 /** Shows a changed report at once. Order, filters and counts follow with the refetch. */
 export function cacheReport(queryClient: QueryClient, report: Report): void {
   const { id, status, assigneeId, sharedTitle, affectedCount } = report;
-  queryClient.setQueryData([...detailKey, id], report);
-  updateListItem<ReportSummary>(queryClient, listKey, id, {
+  queryClient.setQueryData([...DETAIL_KEY, id], report);
+  updateListItem<ReportSummary>(queryClient, LIST_KEY, id, {
     status,
     assigneeId,
     sharedTitle,
@@ -135,8 +135,8 @@ export function cacheNewReport(queryClient: QueryClient, report: Report): void {
 
   queryClient.setQueriesData<InfiniteData<ReportPage>>(
     {
-      queryKey: listKey,
-      predicate: ({ queryKey }) => includesReport(queryKey[listKey.length] as ReportFilters),
+      queryKey: LIST_KEY,
+      predicate: ({ queryKey }) => includesReport(queryKey[LIST_KEY.length] as ReportFilters),
     },
     (data) => data && { ...data, pages: data.pages.map(prependReport) },
   );
@@ -144,7 +144,7 @@ export function cacheNewReport(queryClient: QueryClient, report: Report): void {
 }
 
 export function cacheComment(queryClient: QueryClient, comment: ReportComment): void {
-  const queryKey = [...commentsKey, comment.reportId];
+  const queryKey = [...COMMENTS_KEY, comment.reportId];
   const appendComment = (page: ReportCommentPage): ReportCommentPage =>
     page.nextCursor ? page : { ...page, items: uniqBy([...page.items, comment], ({ id }) => id) };
 

@@ -14,12 +14,12 @@ import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './
 // The board shows all open shared reports at once.
 const PAGE_SIZE = 100;
 
-const listKey = ['reports', 'sharedList'];
-const detailKey = ['reports', 'sharedDetail'];
+const LIST_KEY = ['reports', 'sharedList'];
+const DETAIL_KEY = ['reports', 'sharedDetail'];
 
 export function useSharedReports(buildingId: string): PagedQuery<SharedReport> {
   return usePagedQuery({
-    queryKey: [...listKey, buildingId],
+    queryKey: [...LIST_KEY, buildingId],
     fetchPage: (cursor) => listSharedReports({ buildingId, cursor, limit: PAGE_SIZE }),
     offlinePriority: 'high',
   });
@@ -27,9 +27,9 @@ export function useSharedReports(buildingId: string): PagedQuery<SharedReport> {
 
 export function useSharedReport(id: string): UseQueryResult<SharedReport> {
   return useDetailQuery({
-    queryKey: [...detailKey, id],
+    queryKey: [...DETAIL_KEY, id],
     queryFn: () => getSharedReport(id),
-    findCachedItem: (queryClient) => findListItem<SharedReport>(queryClient, listKey, id),
+    findCachedItem: (queryClient) => findListItem<SharedReport>(queryClient, LIST_KEY, id),
     meta: { offlinePriority: 'low' },
   });
 }
@@ -43,8 +43,8 @@ export function useToggleReportSubscription(): UseMutationResult<
   const queryClient = useQueryClient();
 
   function cacheSharedReport(report: SharedReport): void {
-    queryClient.setQueryData([...detailKey, report.id], report);
-    updateListItem<SharedReport>(queryClient, listKey, report.id, report);
+    queryClient.setQueryData([...DETAIL_KEY, report.id], report);
+    updateListItem<SharedReport>(queryClient, LIST_KEY, report.id, report);
   }
 
   return useMutation({

@@ -7,11 +7,11 @@ import { createBuildingWriteHook } from './buildingWrites';
 import { useDetailQuery } from './detail';
 import { findListItem, usePagedQuery, type PagedQuery } from './pagination';
 
-const listKey = ['buildings', 'units'];
+const LIST_KEY = ['buildings', 'units'];
 
 export function useUnits(buildingId: string, searchText: string): PagedQuery<Unit> {
   return usePagedQuery({
-    queryKey: [...listKey, buildingId, searchText],
+    queryKey: [...LIST_KEY, buildingId, searchText],
     fetchPage: (cursor) => listUnits(buildingId, { q: searchText || undefined, cursor }),
   });
 }
@@ -21,7 +21,7 @@ export function useUnit(id: string): UseQueryResult<Unit> {
   return useDetailQuery({
     queryKey: ['buildings', 'unit', id],
     queryFn: () => getUnit(id),
-    findCachedItem: (queryClient) => findListItem<Unit>(queryClient, listKey, id),
+    findCachedItem: (queryClient) => findListItem<Unit>(queryClient, LIST_KEY, id),
     enabled: id !== '',
   });
 }

@@ -31,3 +31,10 @@ export const draftsSlice = createSlice({
 });
 
 export const { saveDraft, deleteDraft } = draftsSlice.actions;
+
+export function selectDraft(
+  { drafts }: { drafts: DraftsState },
+  { userId, key }: DraftId,
+): string | undefined {
+  return drafts.byUserId[userId]?.[key];
+}

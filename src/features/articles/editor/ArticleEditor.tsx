@@ -27,7 +27,7 @@ import { ConflictBanner } from './ConflictBanner';
 import { EditorMenu } from './EditorMenu';
 import { FormattingToolbar } from './FormattingToolbar';
 import { PublishSheet } from './PublishSheet';
-import { getStatus } from './schedule';
+import { getArticleStatus } from './schedule';
 import { useArticleDraft } from './useArticleDraft';
 import { useBodyInput } from './useBodyInput';
 import { useEditorActions } from './useEditorActions';
@@ -52,7 +52,7 @@ export function ArticleEditor({ title, draftKey, source }: ArticleEditorProps): 
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [stored, audience] = useWatch({ control: form.control, name: ['stored', 'audience'] });
   const publishedAt = stored?.publishedAt ?? null;
-  const status = getStatus(publishedAt);
+  const status = getArticleStatus(publishedAt);
 
   function describeSaveState(): string | undefined {
     if (hasLocalChanges) {

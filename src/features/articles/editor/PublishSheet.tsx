@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { ArticleAudience } from '@/api/types';
 import { AppText, Button, Column, DateTimeField, ListRow, Sheet, Skeleton } from '@/components';
 import { useScheduledArticles } from '@/hooks/queries/managedArticles';
-import { formatDateTime } from '@/i18n/formatters';
+import { formatDateTime, getDeviceTimeZone } from '@/i18n/formatters';
 
-import { findNextFreeSlot, getStatus, PUBLISH_NOW } from './schedule';
+import { findNextFreeSlot, getArticleStatus, PUBLISH_NOW } from './schedule';
 
 type ChoiceProps = { onChoose(publishedAt: string): void };
 
@@ -38,7 +38,7 @@ function CustomTimeFields({ onChoose }: ChoiceProps): ReactElement {
 
   function submitTime(): void {
     setIsSubmitted(true);
-    if (time !== null && getStatus(time) === 'scheduled') {
+    if (time !== null && getArticleStatus(time) === 'scheduled') {
       onChoose(time);
     }
   }
@@ -50,10 +50,12 @@ function CustomTimeFields({ onChoose }: ChoiceProps): ReactElement {
         value={time}
         onChange={setTime}
         // An article belongs to no building, so its times are in the phone's time zone.
-        timeZone={Intl.DateTimeFormat().resolvedOptions().timeZone}
+        timeZone={getDeviceTimeZone()}
         minimumDate={new Date()}
         error={
-          isSubmitted && getStatus(time) !== 'scheduled' ? 'article_schedule_not_future' : undefined
+          isSubmitted && getArticleStatus(time) !== 'scheduled'
+            ? 'article_schedule_not_future'
+            : undefined
         }
       />
       <Button variant="outline" label={t('articles.publish.schedule')} onPress={submitTime} />

@@ -1,9 +1,10 @@
+import { toTelUrl } from '@/utils/phoneNumbers';
 import { emailSchema } from '@/utils/validation';
 
 /** A text and the selected range in it. */
 export type TextState = { text: string; start: number; end: number };
 
-export type LineStyle = 'heading' | 'bullets' | 'steps' | 'note';
+type LineStyle = 'heading' | 'bullets' | 'steps' | 'note';
 
 const LINE_STYLES: Record<LineStyle, { pattern: RegExp; getPrefix(index: number): string }> = {
   heading: { pattern: /^#+ /, getPrefix: () => '## ' },
@@ -129,8 +130,7 @@ export function continueList(state: TextState, newText: string): TextState | nul
 export function toLinkUrl(input: string): string | null {
   const address = input.trim().replace(/^(mailto|tel):/i, '');
   if (PHONE_NUMBER_PATTERN.test(address)) {
-    // "+49 (0)30" is dialled without the zero.
-    return `tel:${address.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
+    return toTelUrl(address);
   }
   if (!address.includes('/') && emailSchema.safeParse(address).success) {
     return `mailto:${address}`;

@@ -22,7 +22,7 @@ export function findNextFreeSlot(scheduledTimes: string[]): string {
   return slot.toISOString();
 }
 
-export function getStatus(publishedAt: string | null): ArticleStatus {
+export function getArticleStatus(publishedAt: string | null): ArticleStatus {
   if (publishedAt === null) {
     return 'draft';
   }

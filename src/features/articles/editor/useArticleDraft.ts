@@ -11,7 +11,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocale } from '@/hooks/useLocale';
-import { deleteDraft } from '@/redux/slices/drafts';
+import { deleteDraft, selectDraft } from '@/redux/slices/drafts';
 import { useAppStore } from '@/redux/store';
 
 import {
@@ -75,7 +75,7 @@ export function useArticleDraft(key: string, source: Partial<ManagedArticle>): A
     mutateAsync(operation) as Promise<Result>;
 
   function needsAutosave(): boolean {
-    const hasLocalCopy = store.getState().drafts.byUserId[userId]?.[key] !== undefined;
+    const hasLocalCopy = selectDraft(store.getState(), { userId, key }) !== undefined;
     return hasLocalCopy && !form.getValues('stored')?.publishedAt;
   }
 

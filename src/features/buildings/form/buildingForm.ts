@@ -5,9 +5,10 @@ import { limits } from '@/api/generated/limits';
 import { contactKindValues } from '@/api/generated/schema';
 import type { Building } from '@/api/types';
 import { photoSchema } from '@/hooks/useFormFiles';
+import { getDeviceTimeZone } from '@/i18n/formatters';
 import { createTextSchema, emailSchema } from '@/utils/validation';
 
-import { getDeviceTimeZone, timeZoneSchema } from '../TimeZoneField';
+import { timeZoneSchema } from '../TimeZoneField';
 
 export const buildingLimits = limits.CreateBuildingRequest;
 

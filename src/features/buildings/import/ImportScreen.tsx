@@ -21,9 +21,10 @@ import { useImportPreview, useImportUnits } from '@/hooks/queries/buildings';
 import { showErrorToast, showToast } from '@/hooks/toast';
 import { usePickDocuments } from '@/hooks/useFormFiles';
 import { useSubmit } from '@/hooks/useSubmit';
+import { getDeviceTimeZone } from '@/i18n/formatters';
 
 import { ManagementGuard } from '../ManagementGuard';
-import { getDeviceTimeZone, TimeZoneField, timeZoneSchema } from '../TimeZoneField';
+import { TimeZoneField, timeZoneSchema } from '../TimeZoneField';
 import { ImportInstructions } from './ImportInstructions';
 import { ImportedBuildings, ImportErrors, ImportTotals } from './ImportPreview';
 

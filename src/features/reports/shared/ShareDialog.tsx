@@ -11,7 +11,7 @@ import { Button, DateTimeField, Dialog, ErrorBanner, FormTextField } from '@/com
 import { useReportMutation } from '@/hooks/queries/reports';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
-import { getCalendarDate } from '@/i18n/formatters';
+import { getCalendarDate, getDeviceTimeZone } from '@/i18n/formatters';
 import { createTextSchema } from '@/utils/validation';
 
 import { toLocalNoon } from './repairDate';
@@ -63,7 +63,7 @@ export function ShareDialog({ report, onClose }: ShareDialogProps): ReactElement
       <DateTimeField
         label={t('reports.share.dateLabel')}
         modes={['date']}
-        timeZone={Intl.DateTimeFormat().resolvedOptions().timeZone}
+        timeZone={getDeviceTimeZone()}
         minimumDate={new Date()}
         value={date.value && toLocalNoon(date.value)}
         onChange={(instant) => date.onChange(getCalendarDate(instant))}

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { uniqBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import type { Membership, Role } from '@/api/types';
 import { useAppSelector, type RootState } from '@/redux/store';
@@ -24,8 +24,7 @@ export function isStaffRole(role: Role | undefined): boolean {
   return role === 'building_manager' || role === 'property_manager';
 }
 
-function toMemberBuilding(first: Membership, allMemberships: Membership[]): MemberBuilding {
-  const memberships = allMemberships.filter(({ buildingId }) => buildingId === first.buildingId);
+function toMemberBuilding(first: Membership, memberships: Membership[]): MemberBuilding {
   const roles = memberships.map((membership) => membership.role);
   const role = ROLES_BY_RIGHTS.find((candidate) => roles.includes(candidate)) ?? first.role;
   return {
@@ -44,8 +43,8 @@ function toMemberBuilding(first: Membership, allMemberships: Membership[]): Memb
 const selectMemberBuildings = createSelector(
   (state: RootState) => state.session.user?.memberships,
   (memberships = []) =>
-    uniqBy(memberships, ({ buildingId }) => buildingId).map((first) =>
-      toMemberBuilding(first, memberships),
+    Object.values(groupBy(memberships, ({ buildingId }) => buildingId)).flatMap((group) =>
+      group[0] ? [toMemberBuilding(group[0], group)] : [],
     ),
 );
 

@@ -7,7 +7,6 @@ import type {
   DocumentOverview,
   DocumentPage,
   QueryParams,
-  UnitPage,
   UpdateDocumentRequest,
 } from '../types';
 
@@ -47,11 +46,4 @@ export function deleteDocument(id: string): Promise<void> {
 
 export function markDocumentOpened(id: string): Promise<void> {
   return sendRequest({ method: 'POST', url: `/documents/${id}/opened` });
-}
-
-export function listAudienceUnits(
-  buildingId: string,
-  params: QueryParams<'listUnits'>,
-): Promise<UnitPage> {
-  return sendRequest({ url: `/buildings/${buildingId}/units`, params });
 }

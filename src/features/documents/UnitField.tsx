@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/api/types';
 import { AppText, ChipGroup, Field, FieldButton, QueryContent, SearchField } from '@/components';
-import { useAudienceUnits } from '@/hooks/queries/documents';
+import { useUnits } from '@/hooks/queries/units';
 
 import type { UploadForm } from './uploadForm';
 
@@ -17,7 +17,7 @@ type UnitSearchProps = {
 function UnitSearch({ buildingId, selectedId, onSelect }: UnitSearchProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = useAudienceUnits(buildingId, searchText);
+  const query = useUnits(buildingId, searchText);
   return (
     <>
       <SearchField placeholder={t('documents.upload.searchUnits')} onSearch={setSearchText} />

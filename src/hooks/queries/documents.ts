@@ -7,7 +7,6 @@ import {
   deleteDocument,
   getDocument,
   getDocumentOverview,
-  listAudienceUnits,
   listDocuments,
   markDocumentOpened,
   previewDocumentAudience,
@@ -20,7 +19,6 @@ import type {
   Document,
   DocumentOverview,
   QueryParams,
-  Unit,
   UpdateDocumentRequest,
 } from '@/api/types';
 
@@ -134,11 +132,4 @@ export function useUpdateDocument(
 
 export function useDeleteDocument(id: string): UseMutationResult<void, Error, void> {
   return useDocumentMutation(() => deleteDocument(id));
-}
-
-export function useAudienceUnits(buildingId: string, searchText: string): PagedQuery<Unit> {
-  return usePagedQuery({
-    queryKey: ['buildings', 'audienceUnits', buildingId, searchText],
-    fetchPage: (cursor) => listAudienceUnits(buildingId, { q: searchText || undefined, cursor }),
-  });
 }

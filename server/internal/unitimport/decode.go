@@ -1,22 +1,17 @@
 package unitimport
 
 import (
-	"fmt"
+	"bytes"
+	"slices"
+	"unicode"
 
-	"github.com/gogs/chardet"
-	"golang.org/x/text/encoding/htmlindex"
+	"golang.org/x/net/html/charset"
 )
 
-// decodeText converts content to UTF-8. The detector reads all of content for UTF-8 sequences,
-// whereas x/net/html/charset reads 1,024 bytes and so misses an umlaut in a later row.
+// decodeText converts content to UTF-8. The library reads only 1,024 bytes and ignores the last
+// character, so it receives the content from the first non-ASCII byte on, and a line break.
 func decodeText(content []byte) (string, error) {
-	detected, err := chardet.NewTextDetector().DetectBest(content)
-	if err != nil {
-		return "", err
-	}
-	encoding, err := htmlindex.Get(detected.Charset)
-	if err != nil {
-		return "", fmt.Errorf("look up charset %q: %w", detected.Charset, err)
-	}
+	sample := bytes.TrimLeftFunc(content, func(character rune) bool { return character <= unicode.MaxASCII })
+	encoding, _, _ := charset.DetermineEncoding(slices.Concat(sample, []byte("\n")), "text/csv")
 	return encoding.NewDecoder().String(string(content))
 }

@@ -6,12 +6,14 @@ CREATE TABLE users (
   display_name text NOT NULL,
   locale text NOT NULL CHECK (locale IN ('en', 'de')),
   deletion_requested_at timestamptz,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  name_vector tsvector NOT NULL GENERATED ALWAYS AS (to_search_vector(display_name)) STORED,
+  email_vector tsvector NOT NULL GENERATED ALWAYS AS (to_search_vector(email)) STORED
 );
 
 -- The users whom other members may see. Join this view, not users, to show a name.
 CREATE VIEW active_users AS
-SELECT id, display_name FROM users WHERE deletion_requested_at IS NULL;
+SELECT id, display_name, name_vector FROM users WHERE deletion_requested_at IS NULL;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

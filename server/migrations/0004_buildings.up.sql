@@ -120,7 +120,8 @@ $$;
 
 CREATE VIEW member_details AS
 SELECT m.id, m.user_id, m.building_id, m.role, m.unit_id, m.occupancy_id, m.created_at,
-  u.display_name, u.email, units.label AS unit_label
+  u.display_name, u.email, units.label AS unit_label,
+  u.name_vector, u.email_vector, coalesce(units.label_vector, '') AS unit_vector
 FROM memberships m
 JOIN users u ON u.id = m.user_id AND u.deletion_requested_at IS NULL
 LEFT JOIN units ON units.id = m.unit_id;

@@ -56,11 +56,16 @@ SELECT n.id, n.building_id, n.author_id, n.author_role, n.type, n.title, n.body,
   -- Empty once the author's account is deleted.
   coalesce((SELECT u.display_name FROM active_users u WHERE u.id = n.author_id), '')::text
     AS author_name,
-  (
-    SELECT coalesce(json_agg(json_build_object(
+  -- NULL without attachments.
+  CASE WHEN n.attachment_keys <> '{}' THEN (
+    SELECT json_agg(json_build_object(
       'key', f.key, 'kind', f.kind, 'fileName', f.file_name,
       'mimeType', f.mime_type, 'sizeBytes', f.size_bytes
-    ) ORDER BY array_position(n.attachment_keys, f.key)), '[]')
+    ) ORDER BY array_position(n.attachment_keys, f.key))
     FROM media f WHERE f.key = ANY (n.attachment_keys)
-  )::json AS attachments
+  ) END::json AS attachments
 FROM notices n;
+
+-- Unread counts cover the notices since this time, so a newcomer does not inherit years of them.
+CREATE FUNCTION get_unread_count_start(as_of timestamptz) RETURNS timestamptz
+LANGUAGE sql STABLE AS $$ SELECT as_of - interval '30 days' $$;

@@ -129,6 +129,7 @@ func toNotice(row db.NoticeDetail, isRead bool, now time.Time) api.Notice {
 		Pinned:      row.Pinned,
 		StartsAt:    row.StartsAt,
 		EndsAt:      row.EndsAt,
+		Attachments: []api.MediaFile{},
 		Read:        isRead,
 		Scheduled:   row.PublishedAt.After(now),
 		PublishedAt: row.PublishedAt,
@@ -136,8 +137,10 @@ func toNotice(row db.NoticeDetail, isRead bool, now time.Time) api.Notice {
 		CreatedAt:   row.CreatedAt,
 		UpdatedAt:   row.UpdatedAt,
 	}
-	// The view notice_details builds this JSON in the shape of api.MediaFile.
-	lo.Must0(json.Unmarshal(row.Attachments, &notice.Attachments))
+	if row.Attachments != nil {
+		// The view notice_details builds this JSON in the shape of api.MediaFile.
+		lo.Must0(json.Unmarshal(row.Attachments, &notice.Attachments))
+	}
 	notice.AttachmentIds = lo.Map(notice.Attachments, func(file api.MediaFile, _ int) uuid.UUID { return file.Key })
 	if row.AuthorName != "" {
 		notice.AuthorID = row.AuthorID

@@ -4,7 +4,6 @@ package postgres
 import (
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -13,19 +12,6 @@ import (
 
 	"foyer/internal/db"
 )
-
-// Connect opens a connection pool and checks that the server answers.
-func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	if err := pool.Ping(ctx); err != nil {
-		pool.Close()
-		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
-	}
-	return pool, nil
-}
 
 // Store runs the generated queries, each on its own or together in a transaction.
 type Store struct {

@@ -1,9 +1,10 @@
 -- name: ListArticles :many
+-- With "IS NULL OR" in place of coalesce, the generic plan expects one row and sorts all articles.
 SELECT s.* FROM article_summaries s
 WHERE s.user_id = @user_id AND s.published_at <= @now::timestamptz
   AND (s.published_at, s.id) < (@after_time::timestamptz, @after_id::uuid)
-  AND (sqlc.narg(audience)::text IS NULL OR s.audience IN (sqlc.narg(audience)::text, 'both'))
-  AND (sqlc.narg(topic)::text IS NULL OR s.topic = sqlc.narg(topic)::text)
+  AND coalesce(s.audience IN (sqlc.narg(audience)::text, 'both'), true)
+  AND coalesce(s.topic = sqlc.narg(topic)::text, true)
   AND (NOT @only_saved::boolean OR s.id = ANY (ARRAY(
     SELECT b.article_id FROM article_bookmarks b WHERE b.user_id = @user_id
   )))

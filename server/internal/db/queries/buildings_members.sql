@@ -5,11 +5,11 @@ WHERE m.building_id = @building_id
   AND m.role = coalesce(sqlc.narg(role)::text, m.role)
   AND (
     (SELECT to_search_query(@terms::text)) IS NULL
-    OR to_search_vector(concat_ws(
-      ' ', m.display_name,
-      CASE WHEN @can_see_unit::boolean THEN m.unit_label END,
-      CASE WHEN @can_see_email::boolean THEN m.email END
-    )) @@ (SELECT to_search_query(@terms::text))
+    OR (
+      m.name_vector
+      || CASE WHEN @can_see_unit::boolean THEN m.unit_vector ELSE '' END
+      || CASE WHEN @can_see_email::boolean THEN m.email_vector ELSE '' END
+    ) @@ (SELECT to_search_query(@terms::text))
   )
   AND (m.display_name COLLATE natural_order, m.id) > (@after_name::text, @after_id::uuid)
 ORDER BY m.display_name COLLATE natural_order, m.id

@@ -8,7 +8,7 @@ WHERE m.building_id = ANY (@building_ids::uuid[]) AND u.id <> @user_id
   AND (lower(u.display_name), u.id) > (@after_name::text, @after_id::uuid)
   AND (
     (SELECT to_search_query(@search::text)) IS NULL
-    OR to_search_vector(u.display_name) @@ (SELECT to_search_query(@search::text))
+    OR u.name_vector @@ (SELECT to_search_query(@search::text))
   )
 ORDER BY lower(u.display_name), u.id, m.is_staff DESC, m.created_at, m.id
 LIMIT @row_limit::integer;

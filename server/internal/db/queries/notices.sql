@@ -34,7 +34,7 @@ LIMIT @row_limit::integer;
 SELECT count(*)::integer FROM notices n
 WHERE n.building_id = @building_id
   AND (n.audience = 'all' OR @includes_owner_notices::boolean)
-  AND n.published_at <= @now
+  AND n.published_at <= @now AND n.published_at > get_unread_count_start(@now)
   AND NOT EXISTS (SELECT FROM notice_reads r WHERE r.user_id = @user_id AND r.notice_id = n.id);
 
 -- name: GetNotice :one

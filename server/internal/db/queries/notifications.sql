@@ -61,6 +61,7 @@ SELECT list_unread_categories(@user_id::uuid, @now::timestamptz)::text[] AS unre
     ) board
     JOIN notices n ON n.building_id = board.building_id
     WHERE (n.audience = 'all' OR board.includes_owner_notices) AND n.published_at <= @now::timestamptz
+      AND n.published_at > get_unread_count_start(@now::timestamptz)
       AND NOT EXISTS (SELECT FROM notice_reads r WHERE r.notice_id = n.id AND r.user_id = @user_id::uuid)
   )::integer AS notice_count,
   (

@@ -1,7 +1,8 @@
 -- name: ExportUserTables :many
 -- One row per table that references users; records is NULL when the user has no row in it. It omits
 -- credentials, other members' flags and blocks, and staff content that the user can no longer read.
-SELECT 'users'::text AS table_name, jsonb_agg(to_jsonb(t) - 'password_hash')::jsonb AS records
+SELECT 'users'::text AS table_name,
+  jsonb_agg(to_jsonb(t) - 'password_hash' - 'name_vector' - 'email_vector')::jsonb AS records
 FROM users t WHERE t.id = @user_id::uuid
 UNION ALL SELECT 'memberships',
   jsonb_agg(to_jsonb(t) || jsonb_build_object('building', b.name, 'street', b.street, 'unit', u.label))

@@ -46,6 +46,7 @@ export const browserDeviceAdapters: DeviceAdapters = {
     openUrl: (url) => logDeviceAction('openUrl', url),
     shareText: (text) => logDeviceAction('shareText', text),
     clearImageCache: asyncNoop,
+    moveScreenReaderFocus: noop,
     interceptBackButton: () => noop,
   },
 };

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
-import { BackHandler, Share } from 'react-native';
+import { AccessibilityInfo, BackHandler, Share, type View } from 'react-native';
 
 export type System = {
   openSettings(): Promise<unknown>;
@@ -9,6 +9,7 @@ export type System = {
   copyText(text: string): Promise<unknown>;
   shareText(text: string): Promise<unknown>;
   clearImageCache(): Promise<unknown>;
+  moveScreenReaderFocus(view: View): void;
   /** Calls `listener` in place of the Android back button's default. Returns the unsubscriber. */
   interceptBackButton(listener: () => void): () => void;
 };
@@ -19,6 +20,7 @@ export const nativeSystem: System = {
   copyText: (text) => setStringAsync(text),
   shareText: (message) => Share.share({ message }),
   clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+  moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 
   interceptBackButton(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

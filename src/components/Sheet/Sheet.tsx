@@ -46,6 +46,7 @@ export function Sheet({
   const { system } = useAdapters();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<View>(null);
   const isPresentedRef = useRef(false);
   const padding = { paddingHorizontal: sizes.gutter, paddingBottom: insets.bottom + spacing.xl };
 
@@ -63,6 +64,13 @@ export function Sheet({
     () => (visible ? system.interceptBackButton(onClose) : undefined),
     [visible, system, onClose],
   );
+
+  // A sheet is not a native window, so a screen reader would stay on the screen behind it.
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex >= 0 && titleRef.current) {
+      system.moveScreenReaderFocus(titleRef.current);
+    }
+  }
 
   function handleDismiss(): void {
     // After a close by the owner, another call could undo the state that it has set since.
@@ -83,6 +91,7 @@ export function Sheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
@@ -95,9 +104,9 @@ export function Sheet({
           onAccessibilityEscape={onClose}
         >
           <Row justify="space-between">
-            <AppText role="heading" variant="titleMedium">
-              {title}
-            </AppText>
+            <View ref={titleRef} accessible role="heading" style={useStyles().title}>
+              <AppText variant="titleMedium">{title}</AppText>
+            </View>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           {children}
@@ -114,6 +123,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radius.dialog,
     backgroundColor: colors.card,
   },
+  title: { flexShrink: 1 },
   handle: {
     alignSelf: 'center',
     width: 40,

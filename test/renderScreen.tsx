@@ -1,5 +1,5 @@
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
-import { router, Stack, type Href } from 'expo-router';
+import { router, Stack, type RelativePathString } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useEffect, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
 
@@ -97,7 +97,7 @@ export async function renderScreen(
   };
 
   const rendered = await renderRoutes(routes, '/', options);
-  act(() => router.push({ pathname: '/screen', params } as Href));
+  act(() => router.push({ pathname: '/screen' as RelativePathString, params }));
   await advanceTime();
   return rendered;
 }

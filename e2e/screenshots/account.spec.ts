@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import type { User } from '@/api/types';
+
 import logins from '../../dev/logins.json';
 import { API_URL } from '../support/addresses';
 import { getVisibleText, pressButton } from '../support/phone';
 import { captureScreen } from './captureScreen';
+import { rewriteResponse } from './rewriteResponse';
 
 function scrollToHeading(page: Page, name: string) {
   return page
@@ -69,12 +72,8 @@ captureScreen('account-add-home-preview', {
 captureScreen('account-no-membership', {
   accounts: ['resident'],
   path: '/',
-  // The response is rewritten, because a removal would change the shared database.
   async prepare(page, t) {
-    await page.route(`${API_URL}/me`, async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), memberships: [] } });
-    });
+    await rewriteResponse<User>(page, '/me', (user) => ({ ...user, memberships: [] }));
     await page.reload();
     await page.getByRole('heading', { name: t('account.noMembership.title') }).waitFor();
   },

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys, TFunction } from 'i18next';
 
-import type { Problem } from '@/api/types';
+import type { ArticlePage, Problem } from '@/api/types';
 
 import { API_URL } from '../support/addresses';
 import type { SeededAccount } from '../support/api';
 import { setAirplaneMode } from '../support/phone';
 import { captureScreen } from './captureScreen';
+import { rewriteResponse } from './rewriteResponse';
 
 type Step = (page: Page, t: TFunction) => Promise<unknown>;
 
@@ -89,6 +90,13 @@ const hideArticles: Step = async (page) => {
   await page.getByRole('searchbox').waitFor();
 };
 
+// The seeded "moving" article has a cover photo, which replaces the topic's illustration.
+const removeCoverPhotos: Step = (page) =>
+  rewriteResponse<ArticlePage>(page, '/articles?*topic=*', (articlePage) => ({
+    ...articlePage,
+    items: articlePage.items.map((article) => ({ ...article, coverKey: null })),
+  }));
+
 const openAiring = createReaderStep(
   'articles.topics.living',
   /^(Airing in winter|Im Winter lüften)/,
@@ -113,6 +121,13 @@ captureSteps(
 for (const topic of ['heating', 'costs', 'moving', 'ownership'] as const) {
   captureSteps(`feed-${topic}`, 'owner', '/advice', createOptionStep(`articles.topics.${topic}`));
 }
+captureSteps(
+  'feed-moving-illustration',
+  'owner',
+  '/advice',
+  removeCoverPhotos,
+  createOptionStep('articles.topics.moving'),
+);
 
 captureSteps(
   'reader',

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import type { Listing } from '@/api/types';
+
 import { pressButton } from '../support/phone';
 import { captureScreen } from './captureScreen';
+import { rewriteResponse } from './rewriteResponse';
 
 const path = '/listings';
 
@@ -72,6 +75,30 @@ captureScreen('listings-detail-closed', {
   accounts: ['resident'],
   path,
   prepare: (page, t) => openOwnListing(page, t, /moving boxes/),
+});
+
+captureScreen('listings-reopen', {
+  accounts: ['resident'],
+  path,
+  async prepare(page, t) {
+    await openOwnListing(page, t, /moving boxes/);
+    await pressButton(page, t('listings.reopen.action'));
+  },
+});
+
+captureScreen('listings-detail-removed', {
+  accounts: ['resident'],
+  path,
+  async prepare(page, t) {
+    await rewriteResponse<Listing>(page, '/listings/*', (listing) => ({
+      ...listing,
+      status: 'removed',
+      canReopen: false,
+      removalReason: 'Please don’t leave boxes for collection in the stairwell.',
+    }));
+    await openOwnListing(page, t, /moving boxes/);
+    await page.getByText(t('listings.errors.listing_removed')).waitFor();
+  },
 });
 
 captureScreen('listings-detail-deleted', {

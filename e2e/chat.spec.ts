@@ -192,7 +192,7 @@ test('a blocked member cannot write until they are unblocked in the settings', a
   await expect(getSendBox(neighbor)).toBeVisible();
 });
 
-test('the management sees only a reported message, and its removal reaches the open chat', async ({
+test('the management sees only a flagged message, and its removal reaches the open chat', async ({
   building,
   openApp,
 }) => {
@@ -203,7 +203,7 @@ test('the management sees only a reported message, and its removal reaches the o
   const page = await openApp(building.resident, path);
 
   await pressButton(page, 'Buy my watches');
-  await pressButton(page, /^Report message/);
+  await pressButton(page, /^Flag message/);
   await page.getByRole('radio', { name: /Spam/ }).click();
   await pressButton(page, 'Send flag');
   await expect(page.getByText('Your flag was sent')).toBeVisible();

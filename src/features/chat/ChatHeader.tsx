@@ -10,7 +10,7 @@ import { joinCaption } from '@/i18n/formatters';
 
 import { useIsPeerTyping } from './typing';
 
-/** Names the peer, shows that they are typing, and offers to report or block them. */
+/** Names the peer, shows that they are typing, and offers to flag or block them. */
 export function ChatHeader({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   const { peer, state, buildingId } = conversation;

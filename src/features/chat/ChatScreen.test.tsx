@@ -163,9 +163,9 @@ describe('menus', () => {
   });
 
   it.each([
-    ['Text 1', /Report message/, { targetType: 'message', targetId: 'message-1' }],
-    ['Actions for this photo', /Report message/, { targetType: 'message', targetId: 'message-2' }],
-    ['More actions', /Report member/, { targetType: 'member', targetId: PEER.id }],
+    ['Text 1', /Flag message/, { targetType: 'message', targetId: 'message-1' }],
+    ['Actions for this photo', /Flag message/, { targetType: 'message', targetId: 'message-2' }],
+    ['More actions', /Flag member/, { targetType: 'member', targetId: PEER.id }],
   ])('creates a flag from the menu of "%s"', async (menuButton, action, expected) => {
     const messages = [createMessage(1), createMessage(2, { text: '', photoKeys: ['photo-1'] })];
     const { api } = await renderWithChat(ChatScreen, { messages, stubs: { 'POST /flags': null } });

@@ -17,20 +17,26 @@ import { CodeInput } from './CodeInput';
 import { codeFormSchema, normalizeCode, type CodeForm } from './invitationCode';
 import { ScanCodeButton } from './ScanCodeButton';
 
-const STREET_HEIGHT_RATIO = 0.21;
+const REGULAR_HEADER = { streetHeightRatio: 0.21, logoSize: 64, verticalPadding: spacing.xxl };
+/** Keeps the sign-in link visible without scrolling in a window below SHORT_WINDOW_HEIGHT. */
+const COMPACT_HEADER = { streetHeightRatio: 0.15, logoSize: 48, verticalPadding: spacing.md };
+const SHORT_WINDOW_HEIGHT = 780;
 
 function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
-  const streetHeight = Math.round(useWindowDimensions().height * STREET_HEIGHT_RATIO);
+  const { height } = useWindowDimensions();
+  const { streetHeightRatio, logoSize, verticalPadding } =
+    height < SHORT_WINDOW_HEIGHT ? COMPACT_HEADER : REGULAR_HEADER;
+  const streetHeight = Math.round(height * streetHeightRatio);
   const padding = {
-    paddingTop: useSafeAreaInsets().top + spacing.xxl,
-    paddingBottom: streetHeight + spacing.xl,
+    paddingTop: useSafeAreaInsets().top + verticalPadding,
+    paddingBottom: streetHeight + verticalPadding,
   };
   return (
     <Column align="center" justify="center" style={[useStyles().header, padding]}>
       <StreetIllustration streetHeight={streetHeight} />
       <Column align="center">
-        <Logo size={64} />
+        <Logo size={logoSize} />
         <AppText variant="display" color="onHeader">
           Foyer
         </AppText>

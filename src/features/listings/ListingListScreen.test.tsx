@@ -84,6 +84,13 @@ it('searches and reports when nothing matches', async () => {
   expect(getLastFilters(api)).toEqual({ buildingId: BUILDING_ID, q: 'sofa' });
 });
 
+it('hides the category filter in a building without listings', async () => {
+  await renderList({ 'GET /listings': createPage([]) });
+
+  expect(await screen.findByText('No listings yet')).toBeVisible();
+  expect(screen.queryByRole('radio', { name: 'Items' })).not.toBeOnTheScreen();
+});
+
 it('passes the filters to the form', async () => {
   await renderList();
   await pressControl('Wanted', 'radio');

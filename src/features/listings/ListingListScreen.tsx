@@ -37,6 +37,7 @@ export function ListingListScreen(): ReactElement {
     { value: 'mine', label: t('listings.mine') },
   ];
   const emptyStateKey = category ? 'category' : segment;
+  const isBuildingEmpty = emptyStateKey === 'all' && !searchText && query.data?.length === 0;
 
   return (
     <TabListScreen
@@ -64,15 +65,17 @@ export function ListingListScreen(): ReactElement {
         value={segment}
         onChange={setSegment}
       />
-      <ChipGroup
-        label={t('listings.form.category')}
-        options={listingCategoryValues.map((value) => ({
-          value,
-          label: t(`listings.categories.${value}`),
-        }))}
-        value={category}
-        onChange={(value) => setCategory(value === category ? undefined : value)}
-      />
+      {!isBuildingEmpty && (
+        <ChipGroup
+          label={t('listings.form.category')}
+          options={listingCategoryValues.map((value) => ({
+            value,
+            label: t(`listings.categories.${value}`),
+          }))}
+          value={category}
+          onChange={(value) => setCategory(value === category ? undefined : value)}
+        />
+      )}
       {kind && category && <SubscriptionCard topic={{ kind, category }} />}
       {(segment === 'mine' || (segment === 'all' && category)) && <SubscriptionSettings />}
     </TabListScreen>

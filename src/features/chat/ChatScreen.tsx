@@ -54,7 +54,7 @@ export function ChatScreen(): ReactElement {
           <OfflineBanner message={t('chat.offline')} />
         </View>
       )}
-      <Column fill style={!messagesQuery.data && styles.placeholder}>
+      <Column fill style={messagesQuery.data ? styles.messages : styles.placeholder}>
         <QueryContent query={messagesQuery}>
           {(messages) => <MessageList conversation={conversation} messages={messages} />}
         </QueryContent>
@@ -72,5 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: sizes.gutter,
     paddingBottom: spacing.xs,
   },
+  // Separates a partly scrolled own message from the header, which has the same colour.
+  messages: { paddingTop: spacing.xs },
   placeholder: { overflow: 'hidden', padding: sizes.gutter },
 }));

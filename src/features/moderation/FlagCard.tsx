@@ -52,16 +52,15 @@ export function FlagCard({ flag, onResolve }: FlagCardProps): ReactElement {
         icon={icon}
         tone="warning"
         title={t(`moderation.reasons.${flag.reason}`)}
-        subtitle={joinCaption(
-          t(`moderation.targets.${flag.targetType}`),
-          building?.name,
-          formatRelativeTime(flag.createdAt),
-        )}
+        subtitle={joinCaption(t(`moderation.targets.${flag.targetType}`), building?.name)}
       />
       <Column>
         {flag.note !== '' && <AppText>{t('moderation.quotedNote', { note: flag.note })}</AppText>}
         <AppText variant="caption" color="muted">
-          {t('moderation.flaggedBy', { name: flaggedBy?.displayName ?? t('common.formerMember') })}
+          {joinCaption(
+            t('moderation.flaggedBy', { name: flaggedBy?.displayName ?? t('common.formerMember') }),
+            formatRelativeTime(flag.createdAt),
+          )}
         </AppText>
       </Column>
       {flag.targetType !== 'member' && <FlaggedContent flag={flag} />}

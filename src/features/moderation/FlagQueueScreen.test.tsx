@@ -27,7 +27,7 @@ it('shows the reason, the note, the reporter and the content', async () => {
   for (const text of [
     'Suspected fraud',
     '“It asks for bank details.”',
-    'Flagged by Sofia Rossi',
+    'Flagged by Sofia Rossi · 2 h ago',
     'Send me your account number.',
   ]) {
     expect(screen.getByText(text)).toBeVisible();

@@ -114,7 +114,7 @@ export function PagedList<Item extends { id: string }>(
           </View>
         }
         ListEmptyComponent={
-          <View style={styles.row}>
+          <View style={[styles.row, !children && !query.isPending && styles.headerClearance]}>
             <ListPlaceholder {...props} />
           </View>
         }
@@ -134,5 +134,6 @@ export function PagedList<Item extends { id: string }>(
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   row: { gap: sizes.cardGap, paddingHorizontal: sizes.gutter, paddingBottom: sizes.cardGap },
+  headerClearance: { paddingTop: sizes.headerOverlap },
   floatingButton: { position: 'absolute', right: sizes.gutter, boxShadow: shadows.floating },
 }));

@@ -1,5 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes } from '@/theme';
 
 import { ErrorState } from '../EmptyState/EmptyState';
 import { Skeleton } from '../Skeleton/Skeleton';
@@ -21,12 +24,18 @@ export function QueryContent<Data>({
   }
   if (query.isError) {
     return (
-      <ErrorState
-        error={query.error}
-        onRetry={query.refetch}
-        unavailableMessage={unavailableMessage}
-      />
+      <View style={styles.error}>
+        <ErrorState
+          error={query.error}
+          onRetry={query.refetch}
+          unavailableMessage={unavailableMessage}
+        />
+      </View>
     );
   }
   return <Skeleton cardCount={3} />;
 }
+
+const styles = StyleSheet.create({
+  error: { paddingTop: sizes.headerOverlap },
+});

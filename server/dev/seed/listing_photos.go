@@ -2,25 +2,11 @@ package seed
 
 import (
 	"image"
-	"image/color"
 	"math"
-
-	"golang.org/x/image/vector"
-
-	"foyer/dev/fixture"
 )
 
-// The parts of a scene that a listing photo shows.
-var (
-	fullFrame      = image.Rect(0, 0, 800, 600)
-	handlebarFrame = image.Rect(330, 110, 770, 440)
-)
-
-// roundLine is a line with round ends. With equal ends it is a circle.
-type roundLine struct {
-	x1, y1, x2, y2, width float64
-	rgb                   uint32
-}
+// handlebarFrame is a close-up of the bicycle scene.
+var handlebarFrame = image.Rect(330, 110, 770, 440)
 
 func drawBicyclePhoto(frame image.Rectangle) []byte {
 	const wall, paint, rubber, steel = 0xdcebe6, 0xe2483d, 0x2f3640, 0xa9b4bd
@@ -53,29 +39,4 @@ func drawArmchairPhoto() []byte {
 		{270, 415, 530, 415, 66, shade}, {310, 365, 490, 365, 72, cushion},
 		{250, 305, 256, 412, 72, shade}, {550, 305, 544, 412, 72, shade},
 	})
-}
-
-// renderRoundLines returns a JPEG file that shows frame, scaled to the size of fullFrame.
-func renderRoundLines(frame image.Rectangle, lines []roundLine) []byte {
-	const segmentsPerEnd = 32
-	photo := image.NewRGBA(fullFrame)
-	scale := float64(fullFrame.Dx()) / float64(frame.Dx())
-	var rasterizer vector.Rasterizer
-	for _, line := range lines {
-		rasterizer.Reset(fullFrame.Dx(), fullFrame.Dy())
-		addVertex := rasterizer.MoveTo
-		startAngle := math.Atan2(line.y2-line.y1, line.x2-line.x1) + math.Pi/2
-		for endIndex, end := range [][2]float64{{line.x1, line.y1}, {line.x2, line.y2}} {
-			for segmentIndex := range segmentsPerEnd + 1 {
-				sine, cosine := math.Sincos(startAngle + math.Pi*(float64(endIndex)+float64(segmentIndex)/segmentsPerEnd))
-				x, y := end[0]+cosine*line.width/2-float64(frame.Min.X), end[1]+sine*line.width/2-float64(frame.Min.Y)
-				addVertex(float32(x*scale), float32(y*scale))
-				addVertex = rasterizer.LineTo
-			}
-		}
-		rasterizer.ClosePath()
-		fill := color.RGBA{R: uint8(line.rgb >> 16), G: uint8(line.rgb >> 8), B: uint8(line.rgb), A: 255}
-		rasterizer.Draw(photo, fullFrame, image.NewUniform(fill), image.Point{})
-	}
-	return fixture.EncodeJPEG(photo)
 }

@@ -35,7 +35,7 @@ func (h *Handler) ListConversations(ctx context.Context, request api.ListConvers
 		return pagination.TimeKey{Time: *row.LastMessageAt, ID: row.ConversationID}
 	})
 	items := lo.Map(rows, func(row db.ConversationSummary, _ int) api.Conversation {
-		return convertConversation(row, actor.Locale)
+		return toConversation(row, actor.Locale)
 	})
 	return api.ListConversations200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
@@ -47,7 +47,7 @@ func (h *Handler) GetConversation(ctx context.Context, request api.GetConversati
 	if err != nil {
 		return nil, err
 	}
-	return api.GetConversation200JSONResponse(convertConversation(row, actor.Locale)), nil
+	return api.GetConversation200JSONResponse(toConversation(row, actor.Locale)), nil
 }
 
 // CreateConversation returns the conversation with a member of one of the caller's buildings, and
@@ -74,7 +74,7 @@ func (h *Handler) CreateConversation(ctx context.Context, request api.CreateConv
 	if err != nil {
 		return nil, err
 	}
-	return api.CreateConversation200JSONResponse(convertConversation(row, actor.Locale)), nil
+	return api.CreateConversation200JSONResponse(toConversation(row, actor.Locale)), nil
 }
 
 func (h *Handler) setListingContext(ctx context.Context, tx *postgres.Tx, conversationID, listingID uuid.UUID) error {
@@ -100,7 +100,7 @@ func newReadOnlyError(state string) error {
 	return apperr.New(http.StatusForbidden, state, fmt.Sprintf("the conversation is read-only in state %q", state))
 }
 
-func convertConversation(row db.ConversationSummary, locale string) api.Conversation {
+func toConversation(row db.ConversationSummary, locale string) api.Conversation {
 	conversation := api.Conversation{
 		ID:                    row.ConversationID,
 		MemberIds:             []uuid.UUID{row.UserID, row.PeerID},
@@ -117,7 +117,7 @@ func convertConversation(row db.ConversationSummary, locale string) api.Conversa
 		conversation.Peer.DisplayName = i18n.Translate(locale, "member.former", nil)
 	}
 	if row.MessageID != nil {
-		conversation.LastMessage = new(convertMessage(db.Message{
+		conversation.LastMessage = new(toMessage(db.Message{
 			ID:             *row.MessageID,
 			ConversationID: row.ConversationID,
 			Sequence:       *row.MessageSequence,

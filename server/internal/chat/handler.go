@@ -5,7 +5,6 @@
 package chat
 
 import (
-	"foyer/internal/jobs"
 	"foyer/internal/realtime"
 	"foyer/internal/services"
 )
@@ -14,9 +13,6 @@ import (
 type Handler struct {
 	*services.Services
 }
-
-// RegisterJobs adds the package's workers and scheduled tasks.
-func (h *Handler) RegisterJobs(*jobs.Runner) {}
 
 // RegisterEvents adds the handlers of the package's socket events.
 func (h *Handler) RegisterEvents() {

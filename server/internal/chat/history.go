@@ -37,7 +37,7 @@ func (h *Handler) ListMessages(ctx context.Context, request api.ListMessagesRequ
 		}
 	}
 	rows, nextCursor := pagination.Split(page, rows, func(row db.Message) int64 { return row.Sequence })
-	items := lo.Map(rows, func(row db.Message, _ int) api.Message { return convertMessage(row) })
+	items := lo.Map(rows, func(row db.Message, _ int) api.Message { return toMessage(row) })
 	return api.ListMessages200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
@@ -45,8 +45,8 @@ func (h *Handler) listMessagesAfter(ctx context.Context, params db.ListMessagesB
 	return h.Store.ListMessagesAfter(ctx, db.ListMessagesAfterParams(params))
 }
 
-// convertMessage omits the content of a removed message.
-func convertMessage(row db.Message) api.Message {
+// toMessage omits the content of a removed message.
+func toMessage(row db.Message) api.Message {
 	if row.Removed {
 		row.Text, row.PhotoKeys = "", []uuid.UUID{}
 	}

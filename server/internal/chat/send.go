@@ -20,11 +20,8 @@ import (
 	"foyer/internal/realtime"
 )
 
-const (
-	maxExcerptLength = 140
-	// An open chat sends its read receipt within this time, and a read message is not pushed.
-	pushDelay = 2 * time.Second
-)
+// An open chat sends its read receipt within this time, and a read message is not pushed.
+const pushDelay = 2 * time.Second
 
 // CreateMessage sends a message over HTTP.
 func (h *Handler) CreateMessage(ctx context.Context, request api.CreateMessageRequestObject) (api.CreateMessageResponseObject, error) {
@@ -69,7 +66,7 @@ func (h *Handler) sendMessage(ctx context.Context, input api.SendMessageEvent) (
 				Text: text, PhotoKeys: input.PhotoKeys, Now: h.Now(),
 			})
 			if err == nil {
-				message = convertMessage(db.Message(created))
+				message = toMessage(db.Message(created))
 				return h.publishMessage(ctx, tx, conversation, message)
 			}
 			if !errors.Is(err, pgx.ErrNoRows) {
@@ -80,7 +77,7 @@ func (h *Handler) sendMessage(ctx context.Context, input api.SendMessageEvent) (
 		if errors.Is(err, pgx.ErrNoRows) {
 			return newReadOnlyError(conversation.State)
 		}
-		message = convertMessage(original)
+		message = toMessage(original)
 		return err
 	})
 	return message, err
@@ -101,7 +98,7 @@ func (h *Handler) publishMessage(ctx context.Context, tx *postgres.Tx, conversat
 		Kind:     "message.received",
 		Category: api.NotificationCategoryMessage,
 		// The trigger delete_notification finds the entry of a removed message by messageId.
-		Params:          i18n.Params{"messageId": message.ID, "excerpt": createExcerpt(message.Text)},
+		Params:          i18n.Params{"messageId": message.ID, "excerpt": notifications.CreateExcerpt(message.Text)},
 		RecipientIDs:    []uuid.UUID{conversation.PeerID},
 		ActorID:         &message.SenderID,
 		BuildingID:      conversation.BuildingID,
@@ -111,12 +108,4 @@ func (h *Handler) publishMessage(ctx context.Context, tx *postgres.Tx, conversat
 		ReplacesEarlier: true,
 		PushDelay:       pushDelay,
 	})
-}
-
-func createExcerpt(text string) string {
-	characters := []rune(strings.Join(strings.Fields(text), " "))
-	if len(characters) > maxExcerptLength {
-		return string(characters[:maxExcerptLength-1]) + "…"
-	}
-	return string(characters)
 }

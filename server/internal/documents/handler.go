@@ -2,7 +2,6 @@
 package documents
 
 import (
-	"foyer/internal/jobs"
 	"foyer/internal/routing"
 	"foyer/internal/services"
 )
@@ -11,9 +10,6 @@ import (
 type Handler struct {
 	*services.Services
 }
-
-// RegisterJobs adds nothing: the media package deletes unattached and removed files.
-func (h *Handler) RegisterJobs(*jobs.Runner) {}
 
 // RegisterRoutes adds the handlers that the generated server does not register.
 func (h *Handler) RegisterRoutes(router *routing.Router) {

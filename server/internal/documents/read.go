@@ -99,7 +99,7 @@ func (h *Handler) MarkDocumentOpened(ctx context.Context, request api.MarkDocume
 	if rowCount == 0 {
 		return nil, apperr.NewNotFound()
 	}
-	h.Hub.Publish([]uuid.UUID{userID}, "changed", api.ChangedEvent{Resources: []api.Resource{api.ResourceDocuments}})
+	h.Hub.PublishCommittedChanges([]uuid.UUID{userID}, api.ResourceDocuments)
 	// A list opens the file without the detail screen, which would mark the notification read.
 	_, err = h.Notifications.MarkNotificationsRead(ctx, api.MarkNotificationsReadRequestObject{
 		Body: &api.MarkNotificationsReadRequest{TargetID: &request.ID},

@@ -31,7 +31,7 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 	rows, nextCursor := pagination.Split(page, rows, func(row db.ListingDetail) pagination.TimeKey {
 		return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
 	})
-	items := lo.Map(rows, func(row db.ListingDetail, _ int) api.Listing { return h.convertListing(row) })
+	items := lo.Map(rows, func(row db.ListingDetail, _ int) api.Listing { return h.toListing(row) })
 	return api.ListListings200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
@@ -58,11 +58,11 @@ func (h *Handler) GetListing(ctx context.Context, request api.GetListingRequestO
 
 func (h *Handler) loadListing(ctx context.Context, queries *db.Queries, listingID uuid.UUID) (api.Listing, error) {
 	row, err := queries.GetListing(ctx, db.GetListingParams{ID: listingID, UserID: authz.GetActor(ctx).UserID})
-	return h.convertListing(row), err
+	return h.toListing(row), err
 }
 
-// convertListing reports an expired listing as closed, whether or not expireListings has run.
-func (h *Handler) convertListing(row db.ListingDetail) api.Listing {
+// toListing reports an expired listing as closed, whether or not expireListings has run.
+func (h *Handler) toListing(row db.ListingDetail) api.Listing {
 	status := api.ListingStatus(row.Status)
 	if status == api.ListingStatusOpen && !row.ExpiresAt.After(h.Now()) {
 		status = api.ListingStatusClosed

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gocloud.dev/blob"
 	"golang.org/x/sync/semaphore"
 
@@ -31,15 +30,6 @@ type Service struct {
 func NewService(store *postgres.Store, bucket *blob.Bucket, now func() time.Time) *Service {
 	decodeCount := min(runtime.GOMAXPROCS(0), maxConcurrentDecodeCount)
 	return &Service{store: store, bucket: bucket, now: now, decodeSemaphore: semaphore.NewWeighted(int64(decodeCount))}
-}
-
-// GetFiles returns the metadata of keys. It checks no access.
-func (s *Service) GetFiles(ctx context.Context, keys []uuid.UUID) (map[uuid.UUID]api.MediaFile, error) {
-	if len(keys) == 0 {
-		return map[uuid.UUID]api.MediaFile{}, nil
-	}
-	rows, err := s.store.ListMedia(ctx, keys)
-	return lo.SliceToMap(rows, func(row db.MediaFile) (uuid.UUID, api.MediaFile) { return row.Key, toMediaFile(row) }), err
 }
 
 // OpenFile returns the content of a file. It checks no access.

@@ -2,7 +2,6 @@
 package moderation
 
 import (
-	"foyer/internal/jobs"
 	"foyer/internal/services"
 )
 
@@ -10,6 +9,3 @@ import (
 type Handler struct {
 	*services.Services
 }
-
-// RegisterJobs adds the package's workers and scheduled tasks.
-func (h *Handler) RegisterJobs(*jobs.Runner) {}

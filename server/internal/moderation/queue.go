@@ -33,7 +33,7 @@ func (h *Handler) ListFlags(ctx context.Context, request api.ListFlagsRequestObj
 	rows, nextCursor := pagination.Split(page, rows, func(row db.ListFlagsRow) pagination.TimeKey {
 		return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
 	})
-	items := lo.Map(rows, func(row db.ListFlagsRow, _ int) api.Flag { return convertFlag(row) })
+	items := lo.Map(rows, func(row db.ListFlagsRow, _ int) api.Flag { return toFlag(row) })
 	return api.ListFlags200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
@@ -78,7 +78,7 @@ func (h *Handler) closeFlag(ctx context.Context, tx *postgres.Tx, flagID uuid.UU
 	return tx.CloseFlag(ctx, db.CloseFlagParams{ID: flagID, UserID: authz.GetActor(ctx).UserID, Now: h.Now()})
 }
 
-func convertFlag(row db.ListFlagsRow) api.Flag {
+func toFlag(row db.ListFlagsRow) api.Flag {
 	flag := api.Flag{
 		ID:                  row.ID,
 		BuildingID:          row.BuildingID,

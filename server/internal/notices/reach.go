@@ -24,7 +24,7 @@ func (h *Handler) MarkNoticeRead(ctx context.Context, request api.MarkNoticeRead
 	if rowCount == 0 {
 		return nil, apperr.NewNotFound()
 	}
-	h.Hub.Publish([]uuid.UUID{userID}, "changed", api.ChangedEvent{Resources: []api.Resource{api.ResourceNotices, api.ResourceCounts}})
+	h.Hub.PublishCommittedChanges([]uuid.UUID{userID}, api.ResourceNotices, api.ResourceCounts)
 	return api.MarkNoticeRead204Response{}, nil
 }
 

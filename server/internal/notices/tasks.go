@@ -4,16 +4,16 @@ import (
 	"context"
 
 	"foyer/internal/db"
+	"foyer/internal/jobs"
 	"foyer/internal/postgres"
 )
 
-// A backlog is processed in several transactions, so a job timeout keeps the finished batches.
 const taskBatchSize = 1000
 
 // publishScheduledNotices notifies the readers of every notice whose time has come. The claim
 // commits with the notifications, so each notice notifies once, however late the task runs.
 func (h *Handler) publishScheduledNotices(ctx context.Context) error {
-	return h.processBatches(ctx, func(tx *postgres.Tx) (int, error) {
+	return jobs.ProcessBatches(ctx, h.Store, taskBatchSize, func(tx *postgres.Tx) (int, error) {
 		ids, err := tx.ClaimDueScheduledNotices(ctx, db.ClaimDueScheduledNoticesParams{Now: h.Now(), RowLimit: taskBatchSize})
 		if err != nil || len(ids) == 0 {
 			return 0, err
@@ -24,7 +24,7 @@ func (h *Handler) publishScheduledNotices(ctx context.Context) error {
 
 // sendAppointmentReminders sends each due reminder once, unless its appointment has started.
 func (h *Handler) sendAppointmentReminders(ctx context.Context) error {
-	return h.processBatches(ctx, func(tx *postgres.Tx) (int, error) {
+	return jobs.ProcessBatches(ctx, h.Store, taskBatchSize, func(tx *postgres.Tx) (int, error) {
 		ids, err := tx.ClaimDueAppointmentReminders(ctx, db.ClaimDueAppointmentRemindersParams{Now: h.Now(), RowLimit: taskBatchSize})
 		if err != nil {
 			return 0, err
@@ -49,18 +49,4 @@ func (h *Handler) sendAppointmentReminders(ctx context.Context) error {
 		}
 		return len(ids), nil
 	})
-}
-
-// processBatches runs processBatch, each time in a new transaction, until a batch is not full.
-func (h *Handler) processBatches(ctx context.Context, processBatch func(*postgres.Tx) (rowCount int, err error)) error {
-	for {
-		var rowCount int
-		err := h.Store.RunInTx(ctx, func(tx *postgres.Tx) (err error) {
-			rowCount, err = processBatch(tx)
-			return err
-		})
-		if err != nil || rowCount < taskBatchSize {
-			return err
-		}
-	}
 }

@@ -45,7 +45,7 @@ func (s *Service) MarkNotificationsRead(ctx context.Context, request api.MarkNot
 		return nil, err
 	}
 	if rowCount > 0 {
-		s.publishChanges(userID, api.ResourceNotifications, api.ResourceCounts)
+		s.Hub.PublishCommittedChanges([]uuid.UUID{userID}, api.ResourceNotifications, api.ResourceCounts)
 	}
 	counts, err := s.loadCounts(ctx, userID)
 	return api.MarkNotificationsRead200JSONResponse(counts), err
@@ -70,11 +70,6 @@ func (s *Service) loadCounts(ctx context.Context, userID uuid.UUID) (api.UnreadC
 		Flags:            row.FlagCount,
 		DeletionRequests: row.DeletionRequestCount,
 	}, err
-}
-
-// publishChanges makes the other devices of userID refetch resources.
-func (s *Service) publishChanges(userID uuid.UUID, resources ...api.Resource) {
-	s.Hub.Publish([]uuid.UUID{userID}, "changed", api.ChangedEvent{Resources: resources})
 }
 
 func renderNotification(locale string, row db.Notification, actorName *string) api.Notification {

@@ -4,6 +4,8 @@ import (
 	"context"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"foyer/internal/api"
 	"foyer/internal/apperr"
 	"foyer/internal/authz"
@@ -50,7 +52,7 @@ func (s *Service) UpdateNotificationSettings(ctx context.Context, request api.Up
 	if err != nil {
 		return nil, err
 	}
-	s.publishChanges(userID, api.ResourceNotifications)
+	s.Hub.PublishCommittedChanges([]uuid.UUID{userID}, api.ResourceNotifications)
 	return api.UpdateNotificationSettings200JSONResponse(settings), nil
 }
 

@@ -68,7 +68,12 @@ func (h *Hub) Publish(userIDs []uuid.UUID, eventType string, data any) {
 
 // PublishChanges makes the apps of userIDs refetch resources once tx has committed.
 func (h *Hub) PublishChanges(tx *postgres.Tx, userIDs []uuid.UUID, resources ...api.Resource) {
-	tx.RunAfterCommit(func() { h.Publish(userIDs, "changed", api.ChangedEvent{Resources: resources}) })
+	tx.RunAfterCommit(func() { h.PublishCommittedChanges(userIDs, resources...) })
+}
+
+// PublishCommittedChanges is PublishChanges for a write outside a transaction.
+func (h *Hub) PublishCommittedChanges(userIDs []uuid.UUID, resources ...api.Resource) {
+	h.Publish(userIDs, "changed", api.ChangedEvent{Resources: resources})
 }
 
 // DisconnectUsers closes the sockets of userIDs. An app that still has a session reconnects and

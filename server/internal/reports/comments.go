@@ -16,6 +16,7 @@ import (
 	"foyer/internal/db"
 	"foyer/internal/i18n"
 	"foyer/internal/media"
+	"foyer/internal/notifications"
 	"foyer/internal/pagination"
 	"foyer/internal/postgres"
 )
@@ -114,7 +115,7 @@ func (h *Handler) insertComment(ctx context.Context, tx *postgres.Tx, report loc
 		// Without the text, because the notification outlives the staff role of a manager who is also the reporter.
 		return h.notifyReaders(ctx, tx, report, "report.commented_internally", nil, recipientIDs)
 	}
-	return h.notifyReaders(ctx, tx, report, "report.commented", i18n.Params{"text": createExcerpt(params.Text)}, recipientIDs)
+	return h.notifyReaders(ctx, tx, report, "report.commented", i18n.Params{"text": notifications.CreateExcerpt(params.Text)}, recipientIDs)
 }
 
 func (h *Handler) loadComments(ctx context.Context, params db.ListReportCommentsParams) ([]api.ReportComment, error) {

@@ -3,7 +3,6 @@ package reports
 import (
 	"context"
 	"strconv"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -14,8 +13,6 @@ import (
 	"foyer/internal/notifications"
 	"foyer/internal/postgres"
 )
-
-const maxExcerptLength = 140
 
 // reportSubject is what a notification says about a report to those who can read all of it.
 type reportSubject struct {
@@ -38,7 +35,7 @@ func createReportEvent(kind string, subject reportSubject) notifications.Event {
 			"buildingName": subject.BuildingName,
 			"category":     subject.Category,
 			"location":     subject.Location,
-			"description":  createExcerpt(subject.Description),
+			"description":  notifications.CreateExcerpt(subject.Description),
 		},
 		BuildingID: &subject.BuildingID,
 		TargetType: api.RecordTypeReport,
@@ -90,10 +87,6 @@ func (h *Handler) publishBoardChange(ctx context.Context, tx *postgres.Tx, build
 	memberIDs, err := tx.ListBuildingUserIDs(ctx, buildingID)
 	h.Hub.PublishChanges(tx, memberIDs, api.ResourceReports)
 	return err
-}
-
-func createExcerpt(text string) string {
-	return lo.Ellipsis(strings.Join(strings.Fields(text), " "), maxExcerptLength)
 }
 
 // collectUserIDs drops the references that are unset or belong to an erased account.

@@ -12,6 +12,7 @@ import (
 	"foyer/internal/authz"
 	"foyer/internal/db"
 	"foyer/internal/i18n"
+	"foyer/internal/notifications"
 	"foyer/internal/postgres"
 )
 
@@ -65,7 +66,7 @@ func (h *Handler) applyStatusChange(ctx context.Context, tx *postgres.Tx, report
 		return err
 	}
 	kind := lo.Ternary(change.DuplicateOfID == nil, "report.status_changed", "report.closed_as_duplicate")
-	params := i18n.Params{"status": change.Status, "note": createExcerpt(change.Note)}
+	params := i18n.Params{"status": change.Status, "note": notifications.CreateExcerpt(change.Note)}
 	if err := h.notifyReaders(ctx, tx, report, kind, params, collectUserIDs(report.ReporterID)); err != nil {
 		return err
 	}

@@ -5,9 +5,6 @@ VALUES (@key, @uploader_id::uuid, @client_id, @kind, @file_name, @mime_type, @si
 ON CONFLICT (uploader_id, client_id) DO UPDATE SET created_at = excluded.created_at
 RETURNING *;
 
--- name: ListMedia :many
-SELECT * FROM media WHERE key = ANY (@keys::uuid[]);
-
 -- name: ListReadableMedia :many
 -- An unattached file is readable by its uploader only.
 SELECT m.* FROM media m

@@ -3,25 +3,18 @@ package seed
 import (
 	"image"
 	"image/color"
-	"image/draw"
 
 	"golang.org/x/image/colornames"
 
 	"foyer/dev/fixture"
 )
 
-type articleCanvas struct{ *image.RGBA }
-
 // createArticleCanvas returns a wall above a floor that begins at y = 440.
-func createArticleCanvas(wall, floor color.Color) articleCanvas {
-	canvas := articleCanvas{image.NewRGBA(image.Rect(0, 0, 900, 560))}
+func createArticleCanvas(wall, floor color.Color) rectangleCanvas {
+	canvas := rectangleCanvas{image.NewRGBA(image.Rect(0, 0, 900, 560))}
 	canvas.fillRectangle(0, 0, 900, 440, wall)
 	canvas.fillRectangle(0, 440, 900, 120, floor)
 	return canvas
-}
-
-func (c articleCanvas) fillRectangle(x, y, width, height int, fill color.Color) {
-	draw.Draw(c.RGBA, image.Rect(x, y, x+width, y+height), image.NewUniform(fill), image.Point{}, draw.Over)
 }
 
 // drawArticleCover returns a JPEG of stacked moving boxes.

@@ -61,7 +61,7 @@ func TestSendEmailConfirmationIsRateLimited(t *testing.T) {
 }
 
 func TestSendEmailConfirmationReportsDisabledMail(t *testing.T) {
-	f := createFixture(t, disableMail)
+	f := createFixture(t, servertest.DisableMail)
 
 	assert.Equal(t, "mail_disabled", f.resident.Post("/me/email/code", nil).GetProblem().Reason)
 }
@@ -83,8 +83,8 @@ func TestChangeEmailMovesSignInToNormalizedAddress(t *testing.T) {
 
 	f.changeEmail(" New@Example.org ").RequireSuccess()
 
-	assert.Equal(t, http.StatusOK, f.signIn("new@example.org", f.resident.Password).Status)
-	assert.Equal(t, http.StatusUnauthorized, f.signIn(f.resident.Email, f.resident.Password).Status)
+	assert.Equal(t, http.StatusOK, f.SignIn("new@example.org", f.resident.Password).Status)
+	assert.Equal(t, http.StatusUnauthorized, f.SignIn(f.resident.Email, f.resident.Password).Status)
 }
 
 func TestChangeEmailResetsConfirmation(t *testing.T) {

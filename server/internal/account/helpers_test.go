@@ -43,8 +43,6 @@ func createConfirmedFixture(t *testing.T) *fixture {
 	return f
 }
 
-func disableMail(options *app.Options) { options.Mail = mail.DisabledSender{} }
-
 func (f *fixture) receiveLatestMail() mail.Message {
 	f.RunJobs()
 	messages := f.Mail.ListMessages("")
@@ -82,8 +80,4 @@ func (f *fixture) confirmReset(email, code string, invitationCode *string) *serv
 	return f.CreateAnonymousClient().Post("/auth/password-reset/confirm", api.ConfirmPasswordResetRequest{
 		Email: email, Code: code, NewPassword: newPassword, InvitationCode: invitationCode,
 	})
-}
-
-func (f *fixture) signIn(email, password string) *servertest.Response {
-	return f.CreateAnonymousClient().Post("/auth/login", api.LoginRequest{Email: email, Password: password})
 }

@@ -16,8 +16,8 @@ func TestChangePasswordReplacesPassword(t *testing.T) {
 
 	f.changePassword(f.resident.Password).RequireSuccess()
 
-	assert.Equal(t, http.StatusOK, f.signIn(f.resident.Email, newPassword).Status)
-	assert.Equal(t, http.StatusUnauthorized, f.signIn(f.resident.Email, f.resident.Password).Status)
+	assert.Equal(t, http.StatusOK, f.SignIn(f.resident.Email, newPassword).Status)
+	assert.Equal(t, http.StatusUnauthorized, f.SignIn(f.resident.Email, f.resident.Password).Status)
 }
 
 func TestChangePasswordEndsOnlyOtherSessions(t *testing.T) {

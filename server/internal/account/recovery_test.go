@@ -3,10 +3,10 @@ package account_test
 import (
 	"fmt"
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
@@ -28,8 +28,8 @@ func TestPasswordResetReplacesPassword(t *testing.T) {
 
 	f.confirmReset(f.resident.Email, f.receiveResetCode(f.resident.Email), nil).RequireSuccess()
 
-	assert.Equal(t, http.StatusOK, f.signIn(f.resident.Email, newPassword).Status)
-	assert.Equal(t, http.StatusUnauthorized, f.signIn(f.resident.Email, f.resident.Password).Status)
+	assert.Equal(t, http.StatusOK, f.SignIn(f.resident.Email, newPassword).Status)
+	assert.Equal(t, http.StatusUnauthorized, f.SignIn(f.resident.Email, f.resident.Password).Status)
 }
 
 func TestPasswordResetReplacesAllSessions(t *testing.T) {
@@ -45,12 +45,7 @@ func TestPasswordResetCodeSucceedsOnceForConcurrentRequests(t *testing.T) {
 	f := createConfirmedFixture(t)
 	code := f.receiveResetCode(f.resident.Email)
 
-	statuses := make([]int, 2)
-	var requests sync.WaitGroup
-	for index := range statuses {
-		requests.Go(func() { statuses[index] = f.confirmReset(f.resident.Email, code, nil).Status })
-	}
-	requests.Wait()
+	statuses := parallel.Times(2, func(int) int { return f.confirmReset(f.resident.Email, code, nil).Status })
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusUnprocessableEntity}, statuses)
 }
@@ -114,14 +109,14 @@ func TestPasswordResetLimitsWrongCodes(t *testing.T) {
 func TestPasswordResetSucceedsWhileSignInIsRateLimited(t *testing.T) {
 	f := createConfirmedFixture(t)
 	for range ratelimit.AccountFailures.Limit {
-		f.signIn(f.resident.Email, "wrong password")
+		f.SignIn(f.resident.Email, "wrong password")
 	}
 
 	assert.Equal(t, http.StatusOK, f.confirmReset(f.resident.Email, f.receiveResetCode(f.resident.Email), nil).Status)
 }
 
 func TestPasswordResetReportsDisabledMail(t *testing.T) {
-	f := createFixture(t, disableMail)
+	f := createFixture(t, servertest.DisableMail)
 
 	assert.Equal(t, "mail_disabled", f.requestReset(f.resident.Email).GetProblem().Reason)
 }

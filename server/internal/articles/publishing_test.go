@@ -3,32 +3,21 @@ package articles_test
 import (
 	"net/http"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
 	"foyer/internal/servertest"
 )
 
-// sendConcurrently returns the statuses of two simultaneous calls of sendRequest.
-func sendConcurrently(sendRequest func() *servertest.Response) []int {
-	statuses := make([]int, 2)
-	var requests sync.WaitGroup
-	for index := range statuses {
-		requests.Go(func() { statuses[index] = sendRequest().Status })
-	}
-	requests.Wait()
-	return statuses
-}
-
 func TestCreateArticleIsIdempotentUnderRace(t *testing.T) {
 	f := createFixture(t)
 	request := f.createRequest("Airing")
 
-	statuses := sendConcurrently(func() *servertest.Response { return f.manager.Post("/articles", request) })
+	statuses := parallel.Times(2, func(int) int { return f.manager.Post("/articles", request).Status })
 	f.RunJobs()
 
 	assert.Equal(t, []int{http.StatusCreated, http.StatusCreated}, statuses)
@@ -106,7 +95,7 @@ func TestUpdateArticleAcceptsOneOfTwoSimultaneousEdits(t *testing.T) {
 	f := createFixture(t)
 	article := f.createArticle("Airing")
 
-	statuses := sendConcurrently(func() *servertest.Response { return f.manager.Put(getPath(article), toUpdateRequest(article)) })
+	statuses := parallel.Times(2, func(int) int { return f.manager.Put(getPath(article), toUpdateRequest(article)).Status })
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
 }

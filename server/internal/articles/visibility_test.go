@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"foyer/internal/api"
 	"foyer/internal/servertest"
@@ -87,8 +86,7 @@ func TestFeedOfPropertyManagerExcludesUnpublishedArticles(t *testing.T) {
 func TestUserWithoutMembershipReadsNoArticle(t *testing.T) {
 	f := createFixture(t)
 	article := f.createArticle("Airing")
-	_, err := f.Pool.Exec(t.Context(), "DELETE FROM memberships WHERE user_id = $1", f.resident.ID)
-	require.NoError(t, err)
+	f.ExecuteSQL("DELETE FROM memberships WHERE user_id = $1", f.resident.ID)
 
 	assert.Empty(t, listTitles(f.resident, "/articles"))
 	assert.Equal(t, http.StatusNotFound, f.resident.Get(getPath(article)).Status)

@@ -18,24 +18,20 @@ func createServerWithResident(t *testing.T) (*servertest.Server, *servertest.Mem
 	return server, server.CreateBuilding().CreateResident("1A")
 }
 
-func signIn(server *servertest.Server, email, password string) *servertest.Response {
-	return server.CreateAnonymousClient().Post("/auth/login", api.LoginRequest{Email: email, Password: password})
-}
-
 func refreshSession(server *servertest.Server, refreshToken string) *servertest.Response {
 	return server.CreateAnonymousClient().Post("/auth/refresh", api.RefreshRequest{RefreshToken: refreshToken})
 }
 
 func exhaustSignInAttempts(server *servertest.Server, email string) {
 	for range ratelimit.AccountFailures.Limit {
-		signIn(server, email, "wrong password")
+		server.SignIn(email, "wrong password")
 	}
 }
 
 func TestSignInIgnoresCaseAndSpacesInEmail(t *testing.T) {
 	server, resident := createServerWithResident(t)
 
-	session := servertest.Decode[api.Session](signIn(server, " "+strings.ToUpper(resident.Email), resident.Password))
+	session := servertest.Decode[api.Session](server.SignIn(" "+strings.ToUpper(resident.Email), resident.Password))
 
 	assert.Equal(t, resident.ID, session.User.ID)
 }
@@ -43,16 +39,16 @@ func TestSignInIgnoresCaseAndSpacesInEmail(t *testing.T) {
 func TestSignInDoesNotRevealWhetherAccountExists(t *testing.T) {
 	server, resident := createServerWithResident(t)
 
-	expected := signIn(server, resident.Email, "wrong password").GetProblem()
+	expected := server.SignIn(resident.Email, "wrong password").GetProblem()
 
-	assert.Equal(t, expected, signIn(server, "nobody@example.org", "wrong password").GetProblem())
+	assert.Equal(t, expected, server.SignIn("nobody@example.org", "wrong password").GetProblem())
 }
 
 func TestSignInIsLimitedAfterRepeatedFailures(t *testing.T) {
 	server, resident := createServerWithResident(t)
 	exhaustSignInAttempts(server, resident.Email)
 
-	assert.Equal(t, http.StatusTooManyRequests, signIn(server, resident.Email, resident.Password).Status)
+	assert.Equal(t, http.StatusTooManyRequests, server.SignIn(resident.Email, resident.Password).Status)
 }
 
 func TestSignInLimitEndsAfterWindow(t *testing.T) {
@@ -60,7 +56,7 @@ func TestSignInLimitEndsAfterWindow(t *testing.T) {
 	exhaustSignInAttempts(server, resident.Email)
 	server.Clock.Advance(ratelimit.AccountFailures.Window)
 
-	assert.Equal(t, http.StatusOK, signIn(server, resident.Email, resident.Password).Status)
+	assert.Equal(t, http.StatusOK, server.SignIn(resident.Email, resident.Password).Status)
 }
 
 func TestAccessTokenExpires(t *testing.T) {

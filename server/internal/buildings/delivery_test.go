@@ -12,7 +12,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"foyer/internal/api"
-	"foyer/internal/app"
 	"foyer/internal/mail"
 	"foyer/internal/servertest"
 )
@@ -96,7 +95,7 @@ func TestRevokedInvitationIsNotMailed(t *testing.T) {
 }
 
 func TestMailInvitationRefusesWithoutSMTPHost(t *testing.T) {
-	f := createFixtureOn(t, servertest.CreateServer(t, func(options *app.Options) { options.Mail = mail.DisabledSender{} }))
+	f := createFixtureOn(t, servertest.CreateServer(t, servertest.DisableMail))
 
 	assert.Equal(t, "invitation_mail_disabled", f.mailInvitation(f.inviteResident("1A")).GetProblem().Reason)
 }

@@ -2,12 +2,12 @@ package chat_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -19,12 +19,7 @@ func TestCreateConversationReturnsOneConversationForConcurrentRequests(t *testin
 	building := servertest.CreateServer(t).CreateBuilding()
 	members := []*servertest.Member{building.CreateResident("1A"), building.CreateOwner("2B")}
 
-	conversationIDs := make([]uuid.UUID, 8)
-	var requests sync.WaitGroup
-	for index := range conversationIDs {
-		requests.Go(func() { conversationIDs[index] = startConversation(members[index%2], members[1-index%2]).ID })
-	}
-	requests.Wait()
+	conversationIDs := parallel.Times(8, func(index int) uuid.UUID { return startConversation(members[index%2], members[1-index%2]).ID })
 
 	assert.Len(t, lo.Uniq(conversationIDs), 1)
 }
@@ -106,7 +101,7 @@ func TestConversationIsReadOnlyWithoutSharedBuilding(t *testing.T) {
 	chat := createChat(t)
 	chat.sendText(chat.maria, "Hello")
 
-	chat.executeSQL("DELETE FROM memberships WHERE user_id = $1", chat.lena.ID)
+	chat.server.ExecuteSQL("DELETE FROM memberships WHERE user_id = $1", chat.lena.ID)
 
 	for _, member := range []*servertest.Member{chat.maria, chat.lena} {
 		assert.Equal(t, api.ConversationStateNoSharedBuilding, chat.getConversation(member).State)
@@ -118,7 +113,7 @@ func TestConversationIsReadOnlyWithoutSharedBuilding(t *testing.T) {
 func TestConversationHidesNameOfPeerWhoRequestedDeletion(t *testing.T) {
 	chat := createChat(t)
 
-	chat.executeSQL("UPDATE users SET deletion_requested_at = created_at WHERE id = $1", chat.lena.ID)
+	chat.server.ExecuteSQL("UPDATE users SET deletion_requested_at = created_at WHERE id = $1", chat.lena.ID)
 
 	conversation := chat.getConversation(chat.maria)
 	assert.Equal(t, api.Person{ID: chat.lena.ID, DisplayName: "Former member"}, conversation.Peer)

@@ -65,11 +65,6 @@ func (f *chatFixture) listMessages(member *servertest.Member, query string) api.
 	return servertest.Decode[api.MessagePage](member.Get(f.path + "/messages" + query))
 }
 
-func (f *chatFixture) executeSQL(statement string, arguments ...any) {
-	_, err := f.server.Pool.Exec(f.t.Context(), statement, arguments...)
-	require.NoError(f.t, err)
-}
-
 func listTexts(messages []api.Message) []string {
 	return lo.Map(messages, func(message api.Message, _ int) string { return message.Text })
 }

@@ -43,7 +43,7 @@ func TestRemovedMessageHasNoContent(t *testing.T) {
 	expected := chat.sendText(chat.maria, "Offensive text")
 	expected.Text, expected.Removed = "", true
 
-	chat.executeSQL("UPDATE messages SET removed = true WHERE id = $1", expected.ID)
+	chat.server.ExecuteSQL("UPDATE messages SET removed = true WHERE id = $1", expected.ID)
 
 	assert.Equal(t, []api.Message{expected}, chat.listMessages(chat.lena, "").Items)
 	assert.Equal(t, &expected, chat.getConversation(chat.lena).LastMessage)
@@ -52,7 +52,7 @@ func TestRemovedMessageHasNoContent(t *testing.T) {
 func TestConversationListsRemovedSequences(t *testing.T) {
 	chat := createChatWithHistory(t)
 
-	chat.executeSQL("UPDATE messages SET removed = true WHERE sequence IN (1, 3)")
+	chat.server.ExecuteSQL("UPDATE messages SET removed = true WHERE sequence IN (1, 3)")
 
 	assert.Equal(t, []int64{1, 3}, chat.getConversation(chat.lena).RemovedSequences)
 }

@@ -22,8 +22,7 @@ func listNotificationBodies(member *servertest.Member, query string) []string {
 
 func createChatWithRecipientDevice(t *testing.T) *chatFixture {
 	chat := createChat(t)
-	device := api.RegisterDeviceRequest{Token: "phone", Platform: api.DevicePlatformIos, TimeZone: "Europe/Berlin"}
-	chat.lena.Put("/me/device", device).RequireSuccess()
+	chat.lena.RegisterDevice("phone")
 	return chat
 }
 
@@ -102,17 +101,17 @@ func TestNotificationStaysUnreadWhileLaterMessageIsUnread(t *testing.T) {
 func TestRemovalDeletesOnlyNotificationOfThatMessage(t *testing.T) {
 	chat := createChatWithHistory(t)
 
-	chat.executeSQL("UPDATE messages SET removed = true WHERE sequence = 3")
+	chat.server.ExecuteSQL("UPDATE messages SET removed = true WHERE sequence = 3")
 	assert.Len(t, chat.lena.ListNotificationKinds(), 1)
 
-	chat.executeSQL("UPDATE messages SET removed = true WHERE sequence = 4")
+	chat.server.ExecuteSQL("UPDATE messages SET removed = true WHERE sequence = 4")
 	assert.Empty(t, chat.lena.ListNotificationKinds())
 }
 
 func TestErasureOfSenderDeletesStoredExcerpt(t *testing.T) {
 	chat := createChatWithHistory(t)
 
-	chat.executeSQL("DELETE FROM users WHERE id = $1", chat.maria.ID)
+	chat.server.ExecuteSQL("DELETE FROM users WHERE id = $1", chat.maria.ID)
 
 	assert.Empty(t, chat.lena.ListNotificationKinds())
 }

@@ -28,7 +28,7 @@ func TestListRecipientsExcludesCallerAndOtherBuildings(t *testing.T) {
 func TestListRecipientsExcludesUserWhoRequestedDeletion(t *testing.T) {
 	chat := createChat(t)
 
-	chat.executeSQL("UPDATE users SET deletion_requested_at = created_at WHERE id = $1", chat.lena.ID)
+	chat.server.ExecuteSQL("UPDATE users SET deletion_requested_at = created_at WHERE id = $1", chat.lena.ID)
 
 	assert.Empty(t, listRecipients(chat.maria, "").Items)
 }

@@ -1,11 +1,11 @@
 package documents_test
 
 import (
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
@@ -21,12 +21,7 @@ func (b testBuilding) replaceFile(document api.Document, content string) api.Doc
 }
 
 func (b testBuilding) createDocumentsConcurrently(requests ...api.CreateDocumentRequest) {
-	var group sync.WaitGroup
-	responses := make([]*servertest.Response, len(requests))
-	for index, request := range requests {
-		group.Go(func() { responses[index] = b.manager.Post("/documents", request) })
-	}
-	group.Wait()
+	responses := parallel.Times(len(requests), func(index int) *servertest.Response { return b.manager.Post("/documents", requests[index]) })
 	for _, response := range responses {
 		response.RequireSuccess()
 	}
@@ -131,7 +126,7 @@ func TestEachNotificationKindRendersItsText(t *testing.T) {
 	building.createDocument("Lease", withFolder(api.DocumentFolderContracts), withBatch(uuid.New()))
 	building.replaceFile(building.createDocument("Rules"), "Second version")
 
-	entries := servertest.Decode[api.NotificationPage](building.resident.Get("/notifications")).Items
+	entries := building.resident.ListInbox()
 
 	assert.Equal(t, []string{
 		"Document updated: There is a new version of “Rules”.",

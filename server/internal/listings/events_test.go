@@ -11,7 +11,7 @@ import (
 )
 
 func getNewestNotification(member *servertest.Member) api.Notification {
-	return servertest.Decode[api.NotificationPage](member.Get("/notifications")).Items[0]
+	return member.ListInbox()[0]
 }
 
 func TestCreatedNotificationNamesKindAuthorAndCategory(t *testing.T) {

@@ -51,8 +51,7 @@ func TestListListingsReturnsEveryExistingRowOnceUnderConcurrentInserts(t *testin
 	for scope, authors := range authorsByScope {
 		for seed := range uint64(paginationSeedCount) {
 			random := rand.New(rand.NewPCG(seed, 0))
-			_, err := env.server.Pool.Exec(t.Context(), "DELETE FROM listings")
-			require.NoError(t, err)
+			env.server.ExecuteSQL("DELETE FROM listings")
 			existingIDs := insertRandomListings(t, env.server, random, authors, 1+random.IntN(40))
 
 			var returnedIDs []uuid.UUID

@@ -6,7 +6,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"foyer/internal/api"
 )
@@ -81,8 +80,7 @@ func TestListingIsInvisibleOnceAuthorRequestsDeletion(t *testing.T) {
 	env := createEnvironment(t)
 	listing := postListing(env.author)
 
-	_, err := env.server.Pool.Exec(t.Context(), "UPDATE users SET deletion_requested_at = now() WHERE id = $1", env.author.ID)
-	require.NoError(t, err)
+	env.server.ExecuteSQL("UPDATE users SET deletion_requested_at = now() WHERE id = $1", env.author.ID)
 
 	assert.Empty(t, listTitles(env.neighbor, ""))
 	assert.Equal(t, http.StatusNotFound, env.neighbor.Get(getPath(listing)).Status)

@@ -58,7 +58,7 @@ func TestFlagNotificationNamesTargetTypeAndReason(t *testing.T) {
 	env := createEnvironment(t)
 	env.createFlag(api.FlagTargetTypeListing, postListing(env.subject))
 
-	notification := servertest.Decode[api.NotificationPage](env.manager.Get("/notifications")).Items[0]
+	notification := env.manager.ListInbox()[0]
 
 	assert.Equal(t, "A listing was flagged", notification.Title)
 	assert.Equal(t, "Reason: Suspected fraud", notification.Body)

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"foyer/internal/api"
 )
@@ -129,8 +128,7 @@ func TestListAppointmentsPagesThoseThatHaveNotEndedSoonestFirst(t *testing.T) {
 func TestNoticeOmitsAuthorWhoRequestedDeletion(t *testing.T) {
 	board := createTestBoard(t)
 	notice := board.createNotice("Welcome")
-	_, err := board.server.Pool.Exec(t.Context(), "UPDATE users SET deletion_requested_at = now() WHERE id = $1", board.manager.ID)
-	require.NoError(t, err)
+	board.server.ExecuteSQL("UPDATE users SET deletion_requested_at = now() WHERE id = $1", board.manager.ID)
 
 	actual := getNotice(board.resident, notice)
 

@@ -3,11 +3,11 @@ package notices_test
 import (
 	"net/http"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
@@ -68,13 +68,8 @@ func TestAttachmentsKeepTheirOrderAndAreReadable(t *testing.T) {
 func TestConcurrentRepeatsCreateAndNotifyOnce(t *testing.T) {
 	board := createTestBoard(t)
 	request := board.createRequest("Welcome")
-	responses := make([]*servertest.Response, 4)
 
-	var group sync.WaitGroup
-	for index := range responses {
-		group.Go(func() { responses[index] = board.manager.Post("/notices", request) })
-	}
-	group.Wait()
+	responses := parallel.Times(4, func(int) *servertest.Response { return board.manager.Post("/notices", request) })
 
 	for _, response := range responses {
 		assert.Equal(t, servertest.Decode[api.Notice](responses[0]), servertest.Decode[api.Notice](response))

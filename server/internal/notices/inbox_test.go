@@ -15,7 +15,7 @@ import (
 
 // listInboxTexts returns "category: title: body" for each entry, newest first.
 func listInboxTexts(member *servertest.Member) []string {
-	entries := servertest.Decode[api.NotificationPage](member.Get("/notifications")).Items
+	entries := member.ListInbox()
 	return lo.Map(entries, func(entry api.Notification, _ int) string {
 		return fmt.Sprintf("%s: %s: %s", entry.Category, entry.Title, entry.Body)
 	})

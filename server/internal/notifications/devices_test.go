@@ -11,10 +11,10 @@ import (
 func TestRegisterDeviceMovesTokenToNewAccount(t *testing.T) {
 	s := createScenario(t)
 	neighbor := s.building.CreateResident("2")
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	s.commitEvent()
 
-	registerDevice(neighbor.Client, "phone")
+	neighbor.RegisterDevice("phone")
 	s.commitEvent(addRecipient(neighbor))
 	s.RunJobs()
 
@@ -24,10 +24,10 @@ func TestRegisterDeviceMovesTokenToNewAccount(t *testing.T) {
 
 func TestRegisterDeviceReplacesTokenOfSameSession(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "old")
-	registerDevice(s.resident.SignInAgain(), "tablet")
+	s.resident.RegisterDevice("old")
+	s.resident.SignInAgain().RegisterDevice("tablet")
 
-	registerDevice(s.resident.Client, "new")
+	s.resident.RegisterDevice("new")
 	s.commitEvent()
 	s.RunJobs()
 
@@ -36,8 +36,8 @@ func TestRegisterDeviceReplacesTokenOfSameSession(t *testing.T) {
 
 func TestUnregisterDeviceKeepsTokensOfOtherSessions(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
-	registerDevice(s.resident.SignInAgain(), "tablet")
+	s.resident.RegisterDevice("phone")
+	s.resident.SignInAgain().RegisterDevice("tablet")
 
 	s.resident.Delete("/me/device").RequireSuccess()
 	s.commitEvent()

@@ -22,7 +22,7 @@ func (s *scenario) publishNotice(audience api.NoticeAudience, publishedAt *time.
 
 func TestNoticePublishedDuringOutageIsPushedAfterwards(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	s.Push.SetFailure(errOutage)
 	notice := s.publishNotice(api.NoticeAudienceAll, nil)
 	s.RunJobs()
@@ -38,13 +38,13 @@ func TestNoticePublishedDuringOutageIsPushedAfterwards(t *testing.T) {
 
 func TestNotificationDisappearsWithDeletedNotice(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	notice := s.publishNotice(api.NoticeAudienceAll, nil)
 
 	s.manager.Delete("/notices/" + notice.ID.String()).RequireSuccess()
 	s.RunJobs()
 
-	assert.Empty(t, listInbox(s.resident))
+	assert.Empty(t, s.resident.ListInbox())
 	assert.Zero(t, getCounts(s.resident))
 	assert.Empty(t, s.listPushedTokens())
 }
@@ -52,11 +52,11 @@ func TestNotificationDisappearsWithDeletedNotice(t *testing.T) {
 func TestActorNameBecomesFormerMemberAfterDeletionRequest(t *testing.T) {
 	s := createScenario(t)
 	s.commitEvent(func(event *notifications.Event) { event.Kind = "message.received" })
-	assert.Equal(t, "Property Manager", listInbox(s.resident)[0].Title)
+	assert.Equal(t, "Property Manager", s.resident.ListInbox()[0].Title)
 
-	s.executeSQL("UPDATE users SET deletion_requested_at = created_at WHERE id = $1", s.manager.ID)
+	s.ExecuteSQL("UPDATE users SET deletion_requested_at = created_at WHERE id = $1", s.manager.ID)
 
-	assert.Equal(t, "Former member", listInbox(s.resident)[0].Title)
+	assert.Equal(t, "Former member", s.resident.ListInbox()[0].Title)
 }
 
 func TestNoticeCountFollowsAudienceScheduleAndReadMarkers(t *testing.T) {
@@ -92,7 +92,7 @@ func TestQueueCountsCoverOnlyPropertyManagersOfTheBuilding(t *testing.T) {
 	s := createScenario(t)
 	neighbor := s.building.CreateResident("2")
 	s.resident.Post("/flags", api.CreateFlagRequest{ClientID: uuid.New(), TargetType: "member", TargetID: neighbor.ID, Reason: "spam"}).RequireSuccess()
-	s.executeSQL("INSERT INTO deletion_requests (user_id, building_ids, requested_at) VALUES ($1, $2, $3)",
+	s.ExecuteSQL("INSERT INTO deletion_requests (user_id, building_ids, requested_at) VALUES ($1, $2, $3)",
 		neighbor.ID, []uuid.UUID{s.building.ID}, s.Clock.Now())
 	markAllRead(s.manager)
 

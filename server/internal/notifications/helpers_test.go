@@ -68,22 +68,8 @@ func addRecipient(member *servertest.Member) func(*notifications.Event) {
 	return func(event *notifications.Event) { event.RecipientIDs = append(event.RecipientIDs, member.ID) }
 }
 
-func (s *scenario) executeSQL(statement string, arguments ...any) {
-	_, err := s.Pool.Exec(s.t.Context(), statement, arguments...)
-	require.NoError(s.t, err)
-}
-
 func (s *scenario) listPushedTokens() []string {
 	return lo.Map(s.Push.ListPushes(uuid.Nil), func(recorded fake.RecordedPush, _ int) string { return recorded.Token })
-}
-
-func registerDevice(client *servertest.Client, token string) {
-	request := api.RegisterDeviceRequest{Token: token, Platform: api.DevicePlatformIos, TimeZone: "Europe/Berlin"}
-	client.Put("/me/device", request).RequireSuccess()
-}
-
-func listInbox(member *servertest.Member) []api.Notification {
-	return servertest.Decode[api.NotificationPage](member.Get("/notifications")).Items
 }
 
 func getCounts(member *servertest.Member) api.UnreadCounts {

@@ -27,7 +27,7 @@ func TestNotifySkipsActorAndRecipientsWithoutAccess(t *testing.T) {
 
 func TestNotifyInRolledBackTransactionNotifiesNobody(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	socket := s.resident.OpenSocket()
 	rollback := errors.New("rollback")
 
@@ -38,19 +38,19 @@ func TestNotifyInRolledBackTransactionNotifiesNobody(t *testing.T) {
 	s.RunJobs()
 
 	require.ErrorIs(t, err, rollback)
-	assert.Empty(t, listInbox(s.resident))
+	assert.Empty(t, s.resident.ListInbox())
 	assert.Empty(t, socket.DrainEvents())
 	assert.Empty(t, s.listPushedTokens())
 }
 
 func TestNotifyPublishesInboxEntryOnSocket(t *testing.T) {
 	s := createScenario(t)
-	s.executeSQL("UPDATE users SET locale = 'de' WHERE id = $1", s.resident.ID)
+	s.ExecuteSQL("UPDATE users SET locale = 'de' WHERE id = $1", s.resident.ID)
 	socket := s.resident.OpenSocket()
 
 	s.commitEvent()
 
-	actual, expected := servertest.WaitForEvent[api.Notification](socket, "notification"), listInbox(s.resident)[0]
+	actual, expected := servertest.WaitForEvent[api.Notification](socket, "notification"), s.resident.ListInbox()[0]
 	assert.Equal(t, "Testmitteilung", actual.Title)
 	assert.WithinDuration(t, expected.CreatedAt, actual.CreatedAt, time.Millisecond)
 	actual.CreatedAt = expected.CreatedAt
@@ -64,7 +64,7 @@ func TestReplacesEarlierKeepsOneEntryPerTarget(t *testing.T) {
 
 	s.commitEvent(func(event *notifications.Event) { event.ReplacesEarlier, event.URL = true, "/documents" })
 
-	inbox := listInbox(s.resident)
+	inbox := s.resident.ListInbox()
 	require.Len(t, inbox, 2)
 	assert.Equal(t, "/documents", inbox[0].URL)
 	assert.Equal(t, "/account/notifications", inbox[1].URL)
@@ -87,9 +87,9 @@ func TestNotificationDisappearsWithAccess(t *testing.T) {
 	s := createScenario(t)
 	s.commitEvent()
 
-	s.executeSQL("DELETE FROM memberships WHERE user_id = $1", s.resident.ID)
+	s.ExecuteSQL("DELETE FROM memberships WHERE user_id = $1", s.resident.ID)
 
-	assert.Empty(t, listInbox(s.resident))
+	assert.Empty(t, s.resident.ListInbox())
 	assert.Zero(t, getCounts(s.resident))
 }
 
@@ -97,12 +97,12 @@ func TestMarkReadByIDLeavesOtherEntriesUnread(t *testing.T) {
 	s := createScenario(t)
 	s.commitEvent()
 	s.commitEvent()
-	inbox := listInbox(s.resident)
+	inbox := s.resident.ListInbox()
 
 	counts := servertest.Decode[api.UnreadCounts](s.resident.Post("/notifications/read", api.MarkNotificationsReadRequest{ID: &inbox[0].ID}))
 
 	assert.Equal(t, 1, counts.Notifications)
-	assert.True(t, listInbox(s.resident)[0].Read)
+	assert.True(t, s.resident.ListInbox()[0].Read)
 	assert.Equal(t, inbox[1:], servertest.Decode[api.NotificationPage](s.resident.Get("/notifications?unread=true")).Items)
 }
 
@@ -116,7 +116,7 @@ func TestMarkReadByTargetIncludesEntriesThatLinkToIt(t *testing.T) {
 
 	s.resident.Post("/notifications/read", api.MarkNotificationsReadRequest{TargetID: &s.building.ID}).RequireSuccess()
 
-	inbox := listInbox(s.resident)
+	inbox := s.resident.ListInbox()
 	assert.Equal(t, []bool{true, true, false}, []bool{inbox[0].Read, inbox[1].Read, inbox[2].Read})
 }
 
@@ -125,7 +125,7 @@ func TestMarkReadAffectsOnlyCaller(t *testing.T) {
 	neighbor := s.building.CreateResident("2")
 	s.commitEvent(addRecipient(neighbor))
 
-	s.resident.Post("/notifications/read", api.MarkNotificationsReadRequest{ID: &listInbox(neighbor)[0].ID}).RequireSuccess()
+	s.resident.Post("/notifications/read", api.MarkNotificationsReadRequest{ID: &neighbor.ListInbox()[0].ID}).RequireSuccess()
 	markAllRead(s.resident)
 
 	assert.Zero(t, getCounts(s.resident).Notifications)

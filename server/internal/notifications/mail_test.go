@@ -17,7 +17,7 @@ import (
 // createMailScenario gives the resident a confirmed address and no device.
 func createMailScenario(t *testing.T) *scenario {
 	s := createScenario(t)
-	s.executeSQL("UPDATE users SET email_confirmed_at = created_at WHERE id = $1", s.resident.ID)
+	s.ExecuteSQL("UPDATE users SET email_confirmed_at = created_at WHERE id = $1", s.resident.ID)
 	return s
 }
 
@@ -38,7 +38,7 @@ func (s *scenario) receiveUnsubscribePath() string {
 
 func TestMemberWithoutDeviceGetsMailInOwnLanguage(t *testing.T) {
 	s := createMailScenario(t)
-	s.executeSQL("UPDATE users SET locale = 'de'")
+	s.ExecuteSQL("UPDATE users SET locale = 'de'")
 
 	messages := s.deliverMail()
 
@@ -59,7 +59,7 @@ func TestMailCoversOnlyNoticesAndReports(t *testing.T) {
 
 func TestOnlyAlwaysMailPassesDeviceAndSettings(t *testing.T) {
 	for name, prepare := range map[string]func(*scenario){
-		"push device": func(s *scenario) { registerDevice(s.resident.Client, "phone") },
+		"push device": func(s *scenario) { s.resident.RegisterDevice("phone") },
 		"mail off": func(s *scenario) {
 			updateSettings(s.resident, func(settings *api.NotificationSettings) { settings.MailEnabled = false })
 		},
@@ -81,7 +81,7 @@ func TestUnconfirmedAddressGetsNoMail(t *testing.T) {
 	s := createMailScenario(t)
 	s.commitEvent()
 
-	s.executeSQL("UPDATE users SET email_confirmed_at = NULL")
+	s.ExecuteSQL("UPDATE users SET email_confirmed_at = NULL")
 
 	assert.Empty(t, s.deliverMail(setAlwaysMail))
 }

@@ -19,10 +19,10 @@ var errOutage = errors.New("outage")
 func TestPushUsesLanguageAndBadgeCountOfEachRecipient(t *testing.T) {
 	s := createScenario(t)
 	neighbor := s.building.CreateResident("2")
-	s.executeSQL("UPDATE users SET locale = 'de' WHERE id = $1", neighbor.ID)
+	s.ExecuteSQL("UPDATE users SET locale = 'de' WHERE id = $1", neighbor.ID)
 	s.commitEvent()
-	registerDevice(s.resident.Client, "english")
-	registerDevice(neighbor.Client, "german")
+	s.resident.RegisterDevice("english")
+	neighbor.RegisterDevice("german")
 
 	s.commitEvent(addRecipient(neighbor))
 	s.RunJobs()
@@ -39,7 +39,7 @@ func TestPushReachesRecipientsOfSeveralBatchesOnce(t *testing.T) {
 	var overrides []func(*notifications.Event)
 	for index := range 101 {
 		member, token := s.building.CreateResident("2"), strconv.Itoa(index)
-		registerDevice(member.Client, token)
+		member.RegisterDevice(token)
 		expectedTokens, overrides = append(expectedTokens, token), append(overrides, addRecipient(member))
 	}
 
@@ -51,7 +51,7 @@ func TestPushReachesRecipientsOfSeveralBatchesOnce(t *testing.T) {
 
 func TestToggleSilencesPushAndKeepsInboxEntry(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	updateSettings(s.resident, func(settings *api.NotificationSettings) { settings.NotifPrefs.Listing = false })
 
 	s.commitEvent(setCategory(api.NotificationCategoryListing))
@@ -61,12 +61,12 @@ func TestToggleSilencesPushAndKeepsInboxEntry(t *testing.T) {
 	pushes := s.Push.ListPushes(s.resident.ID)
 	require.Len(t, pushes, 1)
 	assert.Equal(t, "article", pushes[0].Category)
-	assert.Len(t, listInbox(s.resident), 2)
+	assert.Len(t, s.resident.ListInbox(), 2)
 }
 
 func TestUrgentPushIgnoresToggle(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	updateSettings(s.resident, func(settings *api.NotificationSettings) { settings.NotifPrefs.Announcement = false })
 
 	s.commitEvent(setUrgent)
@@ -79,7 +79,7 @@ func TestUrgentPushIgnoresToggle(t *testing.T) {
 
 func TestUrgentPushUsesUrgentQueue(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 
 	s.commitEvent()
 	s.commitEvent(setUrgent)
@@ -125,7 +125,7 @@ func TestLatePushIsDroppedOnceEntryIsRead(t *testing.T) {
 
 func TestPushOfReadMessageIsDropped(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	s.commitEvent(setCategory(api.NotificationCategoryMessage))
 	markAllRead(s.resident)
 
@@ -142,10 +142,10 @@ func TestPushChecksAccessAndSessionAtSendTime(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			s := createScenario(t)
-			registerDevice(s.resident.Client, "phone")
+			s.resident.RegisterDevice("phone")
 			s.commitEvent()
 
-			s.executeSQL(statement, s.resident.ID)
+			s.ExecuteSQL(statement, s.resident.ID)
 			s.RunJobs()
 
 			assert.Empty(t, s.listPushedTokens())
@@ -155,7 +155,7 @@ func TestPushChecksAccessAndSessionAtSendTime(t *testing.T) {
 
 func TestOnlyReplacingPushesShareCollapseID(t *testing.T) {
 	s := createScenario(t)
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 
 	for _, replacesEarlier := range []bool{true, true, false} {
 		s.commitEvent(func(event *notifications.Event) { event.ReplacesEarlier = replacesEarlier })
@@ -170,7 +170,7 @@ func TestOnlyReplacingPushesShareCollapseID(t *testing.T) {
 
 // failFirstPush leaves a push to the resident waiting for its retry, after the outage has ended.
 func (s *scenario) failFirstPush() {
-	registerDevice(s.resident.Client, "phone")
+	s.resident.RegisterDevice("phone")
 	s.Push.SetFailure(errOutage)
 	s.commitEvent()
 	s.RunJobs()

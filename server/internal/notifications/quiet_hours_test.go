@@ -86,7 +86,7 @@ func TestUrgentAndTestPushesIgnoreQuietHours(t *testing.T) {
 func TestQuietHoursDoNotDelayOtherRecipients(t *testing.T) {
 	s := createNightScenario(t)
 	neighbor := s.building.CreateResident("2")
-	registerDevice(neighbor.Client, "neighbor")
+	neighbor.RegisterDevice("neighbor")
 
 	s.commitEvent(addRecipient(neighbor))
 	s.RunJobs()

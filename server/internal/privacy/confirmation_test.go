@@ -10,8 +10,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"foyer/internal/api"
-	"foyer/internal/app"
 	"foyer/internal/mail"
+	"foyer/internal/servertest"
 )
 
 var errMailOutage = errors.New("connection refused")
@@ -91,7 +91,7 @@ func TestRejectedErasureConfirmationIsDeleted(t *testing.T) {
 }
 
 func TestErasureWithDisabledMailStoresNoRecipient(t *testing.T) {
-	f := createFixture(t, func(options *app.Options) { options.Mail = mail.DisabledSender{} })
+	f := createFixture(t, servertest.DisableMail)
 
 	f.eraseMember(f.resident)
 

@@ -50,10 +50,6 @@ func subscribeToListings(member *servertest.Member) {
 	member.Put("/listing-subscriptions", jsonObject{"kind": "offered", "category": "items", "subscribed": true}).RequireSuccess()
 }
 
-func registerDevice(member *servertest.Member) {
-	member.Put("/me/device", jsonObject{"token": "abcdef0123456789", "platform": "ios", "timeZone": "Europe/Berlin"}).RequireSuccess()
-}
-
 // createDataInEveryFeature also makes the resident a property manager, for the staff features.
 func (f *fixture) createDataInEveryFeature() {
 	f.createAccountData()
@@ -67,7 +63,7 @@ func (f *fixture) createDataInEveryFeature() {
 }
 
 func (f *fixture) createAccountData() {
-	registerDevice(f.resident)
+	f.resident.RegisterDevice("push-token")
 	f.resident.Post("/me/email/code", nil).RequireSuccess()
 	settings := servertest.Decode[api.NotificationSettings](f.resident.Get("/me/notification-settings"))
 	f.resident.Put("/me/notification-settings", settings).RequireSuccess()

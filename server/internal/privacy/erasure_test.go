@@ -14,8 +14,8 @@ import (
 
 // failUserDeletion makes the last statement of member's erasure fail until the table is dropped.
 func (f *fixture) failUserDeletion(member *servertest.Member) {
-	f.executeSQL("CREATE TABLE deletion_fault (user_id uuid REFERENCES users)")
-	f.executeSQL("INSERT INTO deletion_fault VALUES ('" + member.ID.String() + "')")
+	f.ExecuteSQL("CREATE TABLE deletion_fault (user_id uuid REFERENCES users)")
+	f.ExecuteSQL("INSERT INTO deletion_fault VALUES ('" + member.ID.String() + "')")
 }
 
 func TestErasureLeavesPersonalDataInNoTable(t *testing.T) {
@@ -97,7 +97,7 @@ func TestInterruptedErasureFinishesOnRetry(t *testing.T) {
 	f.failUserDeletion(f.resident)
 	require.Equal(t, http.StatusInternalServerError, f.manager.Post(f.getProcessPath(), nil).Status)
 
-	f.executeSQL("DROP TABLE deletion_fault")
+	f.ExecuteSQL("DROP TABLE deletion_fault")
 	f.Clock.Advance(28 * day)
 	f.RunScheduledTasks()
 

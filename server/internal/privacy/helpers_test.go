@@ -62,11 +62,6 @@ func (f *fixture) eraseMember(member *servertest.Member) {
 	f.RunJobs()
 }
 
-func (f *fixture) executeSQL(statement string) {
-	_, err := f.Pool.Exec(f.t.Context(), statement)
-	require.NoError(f.t, err)
-}
-
 func (f *fixture) queryStrings(query string, args ...any) []string {
 	rows, err := f.Pool.Query(f.t.Context(), query, args...)
 	require.NoError(f.t, err)

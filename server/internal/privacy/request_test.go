@@ -41,7 +41,7 @@ func TestRequestDeletionClosesSockets(t *testing.T) {
 
 func TestRequestDeletionRemovesPushTokens(t *testing.T) {
 	f := createFixture(t)
-	registerDevice(f.resident)
+	f.resident.RegisterDevice("push-token")
 
 	requestDeletion(f.resident)
 
@@ -53,7 +53,7 @@ func TestRequestDeletionBlocksSignIn(t *testing.T) {
 
 	requestDeletion(f.resident)
 
-	response := f.CreateAnonymousClient().Post("/auth/login", api.LoginRequest{Email: f.resident.Email, Password: f.resident.Password})
+	response := f.SignIn(f.resident.Email, f.resident.Password)
 	assert.Equal(t, http.StatusUnauthorized, response.Status)
 }
 
@@ -116,7 +116,7 @@ func TestDeletionNotificationText(t *testing.T) {
 
 	requestDeletion(f.resident)
 
-	inbox := servertest.Decode[api.NotificationPage](f.manager.Get("/notifications")).Items
+	inbox := f.manager.ListInbox()
 	require.Len(t, inbox, 1)
 	assert.Equal(t, "New deletion request", inbox[0].Title)
 	assert.Equal(t, "A member has asked for their account to be deleted.", inbox[0].Body)

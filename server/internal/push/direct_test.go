@@ -46,11 +46,6 @@ func (i *installation) sendNotification() {
 	i.RunJobs()
 }
 
-func (i *installation) runJobsAfter(delay time.Duration) {
-	i.Clock.Advance(delay)
-	i.RunJobs()
-}
-
 func (i *installation) getTokenState(t *testing.T) (state string) {
 	const query = "SELECT coalesce(min(CASE WHEN disabled THEN 'disabled' ELSE 'enabled' END), 'deleted') FROM device_tokens"
 	require.NoError(t, i.Pool.QueryRow(t.Context(), query).Scan(&state))
@@ -75,7 +70,7 @@ func TestOutcomeDecidesRetryAndTokenState(t *testing.T) {
 			server.apns.Pushes.EnqueueReplies(testCase.reply)
 
 			server.sendNotification()
-			server.runJobsAfter(time.Minute)
+			server.RunJobsAfter(time.Minute)
 
 			assert.Len(t, server.apns.Pushes.ListRequests(), testCase.expectedRequestCount)
 			assert.Equal(t, testCase.expectedState, server.getTokenState(t))
@@ -114,7 +109,7 @@ func TestFailingDeviceCausesNoRepeatOnOtherDevice(t *testing.T) {
 	server.fcm.Pushes.EnqueueReplies(pushtest.Reply{Status: 503})
 
 	server.sendNotification()
-	server.runJobsAfter(time.Minute)
+	server.RunJobsAfter(time.Minute)
 
 	assert.Len(t, server.apns.Pushes.ListRequests(), 1)
 	assert.Len(t, server.fcm.Pushes.ListRequests(), 2)
@@ -126,10 +121,10 @@ func TestRetryWaitsForRetryAfter(t *testing.T) {
 	server.fcm.Pushes.EnqueueReplies(pushtest.Reply{Status: 429, Header: http.Header{"Retry-After": {"300"}}})
 	server.sendNotification()
 
-	server.runJobsAfter(4 * time.Minute)
+	server.RunJobsAfter(4 * time.Minute)
 	assert.Len(t, server.fcm.Pushes.ListRequests(), 1)
 
-	server.runJobsAfter(2 * time.Minute)
+	server.RunJobsAfter(2 * time.Minute)
 	assert.Len(t, server.fcm.Pushes.ListRequests(), 2)
 }
 

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
@@ -40,7 +41,7 @@ func TestCreateReportCommentIsIdempotentForConcurrentRepeats(t *testing.T) {
 	report := b.createReport(b.resident)
 	comment := api.CreateReportCommentRequest{ClientID: uuid.New(), Text: "On my way."}
 
-	for _, response := range sendConcurrently(4, func(int) *servertest.Response { return postComment(b.buildingManager, report, comment) }) {
+	for _, response := range parallel.Times(4, func(int) *servertest.Response { return postComment(b.buildingManager, report, comment) }) {
 		response.RequireSuccess()
 	}
 

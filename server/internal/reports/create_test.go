@@ -6,8 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"foyer/internal/api"
 	"foyer/internal/servertest"
@@ -46,7 +46,7 @@ func TestCreateReportIsIdempotentForConcurrentRepeats(t *testing.T) {
 	b := createTestBuilding(t)
 	request := b.buildRequest()
 
-	responses := sendConcurrently(6, func(int) *servertest.Response { return b.resident.Post("/reports", request) })
+	responses := parallel.Times(6, func(int) *servertest.Response { return b.resident.Post("/reports", request) })
 
 	reportIDs := lo.UniqMap(responses, func(response *servertest.Response, _ int) uuid.UUID {
 		return servertest.Decode[api.Report](response).ID
@@ -106,8 +106,7 @@ func TestReportIsKeptWithoutNamesAfterErasure(t *testing.T) {
 	b := createTestBuilding(t)
 	report := b.createReport(b.resident)
 
-	_, err := b.server.Pool.Exec(t.Context(), "DELETE FROM users WHERE id = $1", b.resident.ID)
-	require.NoError(t, err)
+	b.server.ExecuteSQL("DELETE FROM users WHERE id = $1", b.resident.ID)
 
 	kept := getReport(b.buildingManager, report)
 	assert.Nil(t, kept.Reporter)

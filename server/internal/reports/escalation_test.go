@@ -14,11 +14,6 @@ import (
 
 const escalationDelay = 15 * time.Minute
 
-func (b *testBuilding) runJobsAfter(duration time.Duration) {
-	b.server.Clock.Advance(duration)
-	b.server.RunJobs()
-}
-
 func countEscalations(member *servertest.Member) int {
 	return lo.Count(member.ListNotificationKinds(), "report.escalated")
 }
@@ -27,10 +22,10 @@ func TestUrgentReportEscalatesToEveryManagerAfterTheDelay(t *testing.T) {
 	b := createTestBuilding(t)
 	b.createReport(b.resident, setUrgent)
 
-	b.runJobsAfter(escalationDelay - time.Minute)
+	b.server.RunJobsAfter(escalationDelay - time.Minute)
 	assert.Zero(t, countEscalations(b.buildingManager))
 
-	b.runJobsAfter(time.Minute)
+	b.server.RunJobsAfter(time.Minute)
 	assert.Equal(t, 1, countEscalations(b.buildingManager))
 	assert.Equal(t, 1, countEscalations(b.propertyManager))
 	assert.Zero(t, countEscalations(b.resident))
@@ -41,7 +36,7 @@ func TestUrgentReportEscalatesAtMostThreeTimes(t *testing.T) {
 	b.createReport(b.resident, setUrgent)
 
 	for range 5 {
-		b.runJobsAfter(escalationDelay)
+		b.server.RunJobsAfter(escalationDelay)
 	}
 
 	assert.Equal(t, 3, countEscalations(b.buildingManager))
@@ -50,10 +45,10 @@ func TestUrgentReportEscalatesAtMostThreeTimes(t *testing.T) {
 func TestAcknowledgementStopsTheEscalation(t *testing.T) {
 	b := createTestBuilding(t)
 	report := b.createReport(b.resident, setUrgent)
-	b.runJobsAfter(escalationDelay)
+	b.server.RunJobsAfter(escalationDelay)
 
 	changeStatus(b.propertyManager, report, api.ReportStatusAcknowledged, "").RequireSuccess()
-	b.runJobsAfter(escalationDelay)
+	b.server.RunJobsAfter(escalationDelay)
 
 	assert.Equal(t, 1, countEscalations(b.buildingManager))
 }
@@ -62,7 +57,7 @@ func TestNonUrgentReportDoesNotEscalate(t *testing.T) {
 	b := createTestBuilding(t)
 	b.createReport(b.resident)
 
-	b.runJobsAfter(escalationDelay)
+	b.server.RunJobsAfter(escalationDelay)
 
 	assert.Zero(t, countEscalations(b.buildingManager))
 }
@@ -70,7 +65,7 @@ func TestNonUrgentReportDoesNotEscalate(t *testing.T) {
 func TestEscalationJobIsIdempotentWhenRescuedAfterACrash(t *testing.T) {
 	b := createTestBuilding(t)
 	b.createReport(b.resident, setUrgent)
-	b.runJobsAfter(escalationDelay)
+	b.server.RunJobsAfter(escalationDelay)
 
 	result, err := b.server.Pool.Exec(t.Context(), `
 		UPDATE river_job SET state = 'available', finalized_at = NULL

@@ -12,18 +12,10 @@ import (
 	"foyer/internal/servertest"
 )
 
-func listInbox(member *servertest.Member) []api.Notification {
-	return servertest.Decode[api.NotificationPage](member.Get("/notifications")).Items
-}
-
-func registerDevice(member *servertest.Member) {
-	member.Put("/me/device", map[string]string{"token": "a1b2", "platform": "ios", "timeZone": "Europe/Berlin"}).RequireSuccess()
-}
-
 // triggerEveryEvent returns "<title> | <body>" of each notification that results.
 func triggerEveryEvent(b *testBuilding) []string {
 	report := b.createReport(b.resident, setUrgent)
-	b.runJobsAfter(escalationDelay)
+	b.server.RunJobsAfter(escalationDelay)
 	assignReport(b.propertyManager, report, &b.buildingManager.ID).RequireSuccess()
 	postComment(b.propertyManager, report, internalComment).RequireSuccess()
 	postComment(b.buildingManager, report, publicComment).RequireSuccess()
@@ -36,7 +28,7 @@ func triggerEveryEvent(b *testBuilding) []string {
 	changeStatus(b.buildingManager, report, api.ReportStatusResolved, "").RequireSuccess()
 
 	return lo.FlatMap([]*servertest.Member{b.buildingManager, b.resident, b.neighbor}, func(member *servertest.Member, _ int) []string {
-		return lo.Map(listInbox(member), func(entry api.Notification, _ int) string { return entry.Title + " | " + entry.Body })
+		return lo.Map(member.ListInbox(), func(entry api.Notification, _ int) string { return entry.Title + " | " + entry.Body })
 	})
 }
 
@@ -65,8 +57,7 @@ func TestEveryEventRendersInEnglish(t *testing.T) {
 
 func TestEveryEventRendersInGerman(t *testing.T) {
 	b := createTestBuilding(t)
-	_, err := b.server.Pool.Exec(t.Context(), "UPDATE users SET locale = 'de'")
-	require.NoError(t, err)
+	b.server.ExecuteSQL("UPDATE users SET locale = 'de'")
 
 	texts := triggerEveryEvent(b)
 
@@ -78,11 +69,11 @@ func TestEveryEventRendersInGerman(t *testing.T) {
 
 func TestUrgentReportAndItsEscalationSendUrgentPushes(t *testing.T) {
 	b := createTestBuilding(t)
-	registerDevice(b.buildingManager)
+	b.buildingManager.RegisterDevice("push-token")
 
 	b.createReport(b.resident)
 	b.createReport(b.resident, setUrgent)
-	b.runJobsAfter(escalationDelay)
+	b.server.RunJobsAfter(escalationDelay)
 
 	actual := lo.CountValuesBy(b.server.Push.ListPushes(b.buildingManager.ID), func(push fake.RecordedPush) bool { return push.Urgent })
 	assert.Equal(t, map[bool]int{false: 1, true: 2}, actual)
@@ -90,12 +81,11 @@ func TestUrgentReportAndItsEscalationSendUrgentPushes(t *testing.T) {
 
 func TestEscalationIsMailedToAManagerWithAPushDevice(t *testing.T) {
 	b := createTestBuilding(t)
-	_, err := b.server.Pool.Exec(t.Context(), "UPDATE users SET email_confirmed_at = created_at")
-	require.NoError(t, err)
-	registerDevice(b.buildingManager)
+	b.server.ExecuteSQL("UPDATE users SET email_confirmed_at = created_at")
+	b.buildingManager.RegisterDevice("push-token")
 
 	b.createReport(b.resident, setUrgent)
-	b.runJobsAfter(escalationDelay)
+	b.server.RunJobsAfter(escalationDelay)
 
 	messages := b.server.Mail.ListMessages(b.buildingManager.Email)
 	require.Len(t, messages, 1)

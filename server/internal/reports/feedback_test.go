@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"foyer/internal/api"
@@ -47,7 +48,7 @@ func TestRepeatedNegativeFeedbackCreatesOneFollowUp(t *testing.T) {
 	b := createTestBuilding(t)
 	report := b.resolveReport(b.createReport(b.resident))
 
-	for _, response := range sendConcurrently(3, func(int) *servertest.Response { return submitFeedback(b.resident, report, false) }) {
+	for _, response := range parallel.Times(3, func(int) *servertest.Response { return submitFeedback(b.resident, report, false) }) {
 		response.RequireSuccess()
 	}
 

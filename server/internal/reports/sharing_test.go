@@ -144,8 +144,7 @@ func TestCloseDuplicateRejectsItAndSubscribesItsReporter(t *testing.T) {
 
 func TestCloseDuplicateWritesTheNoteInTheReportersLanguage(t *testing.T) {
 	b := createTestBuilding(t)
-	_, err := b.server.Pool.Exec(t.Context(), "UPDATE users SET locale = 'de' WHERE id = $1", b.neighbor.ID)
-	require.NoError(t, err)
+	b.server.ExecuteSQL("UPDATE users SET locale = 'de' WHERE id = $1", b.neighbor.ID)
 
 	closed := servertest.Decode[api.Report](closeDuplicate(b.buildingManager, b.createReport(b.neighbor), b.createSharedReport()))
 

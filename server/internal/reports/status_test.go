@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -58,7 +59,7 @@ func TestChangeReportStatusRefusesOneOfTwoConcurrentChanges(t *testing.T) {
 	managers := []*servertest.Member{b.buildingManager, b.propertyManager}
 	statuses := []api.ReportStatus{api.ReportStatusAcknowledged, api.ReportStatusRejected}
 
-	responses := sendConcurrently(2, func(index int) *servertest.Response {
+	responses := parallel.Times(2, func(index int) *servertest.Response {
 		request := api.ChangeReportStatusRequest{Status: statuses[index], ExpectedStatus: &report.Status, Note: new("Checked")}
 		return managers[index].Post(getPath(report)+"/status", request)
 	})

@@ -37,6 +37,11 @@ func (s *Server) CreateAnonymousClient() *Client {
 	return s.CreateClient(api.Session{})
 }
 
+// SignIn sends a sign-in request.
+func (s *Server) SignIn(email, password string) *Response {
+	return s.CreateAnonymousClient().Post("/auth/login", api.LoginRequest{Email: email, Password: password})
+}
+
 // GetSession returns current tokens, or the last ones when the session has ended.
 func (c *Client) GetSession() api.Session {
 	c.mutex.Lock()
@@ -93,6 +98,11 @@ func (c *Client) UploadPhoto() uuid.UUID {
 // UploadPDF returns the key of a new PDF.
 func (c *Client) UploadPDF(fileName string) uuid.UUID {
 	return Decode[api.MediaFile](c.PostFile("/media", fileName, fixture.CreatePDF(fileName, ""))).Key
+}
+
+// RegisterDevice binds the push token of an iPhone in Europe/Berlin to the session.
+func (c *Client) RegisterDevice(token string) {
+	c.Put("/me/device", api.RegisterDeviceRequest{Token: token, Platform: api.DevicePlatformIos, TimeZone: "Europe/Berlin"}).RequireSuccess()
 }
 
 // SendRequest sends any request, and fails the test when the response breaks the OpenAPI document.

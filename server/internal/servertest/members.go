@@ -78,8 +78,12 @@ func (b *Building) CreateInvitationCode(role api.Role, unitLabel string, lifetim
 
 // SignInAgain returns a client with another session of the member, as on a second device.
 func (m *Member) SignInAgain() *Client {
-	login := api.LoginRequest{Email: m.Email, Password: m.Password}
-	return m.server.CreateClient(Decode[api.Session](m.server.CreateAnonymousClient().Post("/auth/login", login)))
+	return m.server.CreateClient(Decode[api.Session](m.server.SignIn(m.Email, m.Password)))
+}
+
+// ListInbox returns the first page of the member's inbox, newest first.
+func (m *Member) ListInbox() []api.Notification {
+	return Decode[api.NotificationPage](m.Get("/notifications")).Items
 }
 
 // ListNotificationKinds returns the kinds of the member's stored notifications, oldest first.

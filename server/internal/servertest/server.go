@@ -18,6 +18,7 @@ import (
 	"foyer/dev/fake"
 	"foyer/dev/fixture"
 	"foyer/internal/app"
+	"foyer/internal/mail"
 	"foyer/internal/postgres"
 )
 
@@ -63,6 +64,9 @@ func CreateServer(t testing.TB, overrides ...func(*app.Options)) *Server {
 	return server
 }
 
+// DisableMail is an override for an installation without an SMTP host.
+func DisableMail(options *app.Options) { options.Mail = mail.DisabledSender{} }
+
 // CreateSecondInstance starts another server on the same database, storage and fakes.
 func (s *Server) CreateSecondInstance() *Server {
 	second := *s
@@ -98,6 +102,12 @@ func (s *Server) RunJobs() {
 	require.NoError(s.t, s.App.Jobs.Client.Start(ctx))
 	s.waitUntil("SELECT NOT EXISTS (SELECT FROM river_job WHERE state = 'running' OR (state = 'available' AND scheduled_at <= now()))")
 	require.NoError(s.t, s.App.Jobs.Client.Stop(ctx))
+}
+
+// RunJobsAfter advances the fake clock by delay, and then calls RunJobs.
+func (s *Server) RunJobsAfter(delay time.Duration) {
+	s.Clock.Advance(delay)
+	s.RunJobs()
 }
 
 // RunScheduledTasks runs every recurring task once, and then RunJobs.

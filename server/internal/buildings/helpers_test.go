@@ -1,12 +1,12 @@
 package buildings_test
 
 import (
-	"sync"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/require"
 
 	"foyer/internal/api"
@@ -89,11 +89,5 @@ func getMembershipPath(member *servertest.Member) string {
 
 // sendConcurrently returns the responses in the order of requests.
 func sendConcurrently(requests ...func() *servertest.Response) []*servertest.Response {
-	responses := make([]*servertest.Response, len(requests))
-	var group sync.WaitGroup
-	for index, sendRequest := range requests {
-		group.Go(func() { responses[index] = sendRequest() })
-	}
-	group.Wait()
-	return responses
+	return parallel.Times(len(requests), func(index int) *servertest.Response { return requests[index]() })
 }

@@ -1,7 +1,6 @@
 package reports_test
 
 import (
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -89,14 +88,4 @@ func postComment(author *servertest.Member, report api.Report, comment api.Creat
 
 func subscribeToReport(member *servertest.Member, report api.Report) api.SharedReport {
 	return servertest.Decode[api.SharedReport](member.Put(getSharedPath(report)+"/subscription", nil))
-}
-
-func sendConcurrently(requestCount int, send func(index int) *servertest.Response) []*servertest.Response {
-	responses := make([]*servertest.Response, requestCount)
-	var group sync.WaitGroup
-	for index := range responses {
-		group.Go(func() { responses[index] = send(index) })
-	}
-	group.Wait()
-	return responses
 }

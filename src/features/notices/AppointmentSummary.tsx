@@ -31,7 +31,7 @@ export function AppointmentSummary({
         </AppText>
       </Column>
       <Column fill>
-        <Row wrap style={styles.times}>
+        <Row wrap gap="xs" style={styles.times}>
           {isSingleDay && <AppText variant="title">{`${weekday},`}</AppText>}
           <AppText variant="title">
             {isSingleDay
@@ -47,7 +47,7 @@ export function AppointmentSummary({
 
 const useStyles = createStyles(({ colors, tones }) => ({
   panel: { padding: spacing.md, borderRadius: radius.md, backgroundColor: tones.accent.tint },
-  times: { columnGap: spacing.xs, rowGap: 0 },
+  times: { rowGap: 0 },
   date: {
     minWidth: 52,
     paddingHorizontal: spacing.xs,

@@ -52,8 +52,8 @@ export const StreetIllustration = memo(function StreetIllustration({
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={brandColors.navy} />
-            <Stop offset={0.55} stopColor={brandColors.sky} />
+            <Stop offset={0.25} stopColor={brandColors.navy} />
+            <Stop offset={0.62} stopColor={brandColors.sky} />
             <Stop offset={1} stopColor={brandColors.blue} />
           </LinearGradient>
         </Defs>

@@ -21,16 +21,26 @@ func (h *Handler) RemoveMember(ctx context.Context, request api.RemoveMemberRequ
 		return nil, err
 	}
 	err = h.runManagementTx(ctx, member.BuildingID, func(tx *postgres.Tx) error {
-		managerIDs, err := tx.ListPropertyManagerIDs(ctx, member.BuildingID)
-		if err != nil {
-			return err
-		}
-		if api.Role(member.Role) == api.RolePropertyManager && slices.Equal(managerIDs, []uuid.UUID{member.UserID}) {
-			return apperr.NewConflict("last_property_manager", "the building has no other property manager")
+		if api.Role(member.Role) == api.RolePropertyManager {
+			if err := prepareManagerRemoval(ctx, tx, member); err != nil {
+				return err
+			}
 		}
 		return EndMemberships(ctx, h.Services, tx, []uuid.UUID{member.ID})
 	})
 	return api.RemoveMember204Response{}, err
+}
+
+// prepareManagerRemoval also revokes the unused staff codes, with which the manager could rejoin.
+func prepareManagerRemoval(ctx context.Context, tx *postgres.Tx, manager db.MemberDetail) error {
+	managerIDs, err := tx.ListPropertyManagerIDs(ctx, manager.BuildingID)
+	if err != nil {
+		return err
+	}
+	if slices.Equal(managerIDs, []uuid.UUID{manager.UserID}) {
+		return apperr.NewConflict("last_property_manager", "the building has no other property manager")
+	}
+	return tx.RevokeStaffInvitations(ctx, manager.BuildingID)
 }
 
 // RecordMoveOut ends an occupancy with its memberships and unused codes. A repeat changes nothing.

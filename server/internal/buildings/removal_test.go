@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -211,4 +212,14 @@ func TestMoveOutConcurrentWithRedemptionLeavesNoMember(t *testing.T) {
 		responses[0].RequireSuccess()
 		assert.Equal(t, http.StatusNotFound, outsider.Get(f.path).Status)
 	}
+}
+
+func TestRemovedPropertyManagerCannotRejoinWithEarlierStaffCode(t *testing.T) {
+	building := servertest.CreateServer(t).CreateBuilding()
+	removed := building.CreatePropertyManager()
+	code := building.CreateInvitationCode(api.RolePropertyManager, "", time.Hour)
+
+	building.CreatePropertyManager().Delete("/memberships/" + removed.Membership.ID.String()).RequireSuccess()
+
+	assert.Equal(t, "code_invalid", removed.Post("/me/memberships", api.InvitationCodeRequest{Code: code}).GetProblem().Reason)
 }

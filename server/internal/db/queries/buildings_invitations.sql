@@ -106,3 +106,7 @@ DELETE FROM invitation_mails WHERE id = @id;
 
 -- name: DeleteStaleInvitationMails :exec
 DELETE FROM invitation_mails WHERE created_at <= @created_before;
+
+-- name: RevokeStaffInvitations :exec
+UPDATE invitations SET revoked = true
+WHERE building_id = @building_id AND occupancy_id IS NULL AND used_at IS NULL;

@@ -114,7 +114,7 @@ test('from foyer bootstrap to a second tenant who sees nothing of the first', as
     expect(await listReports(tenant)).toHaveLength(1);
     await openDocuments(firstPage);
     await pressButton(firstPage, /Contracts/);
-    await expect(getVisibleText(firstPage, 'Lease of Theo')).toBeVisible();
+    await expect(firstPage.getByRole('button', { name: /^Lease of Theo/ })).toBeVisible();
   });
 
   await test.step('the move-out ends their access at once', async () => {

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
@@ -40,7 +40,7 @@ export function Providers({
             <GestureHandlerRootView>
               <KeyboardProvider>
                 <ConfirmProvider>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <PortalProvider>{children}</PortalProvider>
                 </ConfirmProvider>
                 <ToastHost />
               </KeyboardProvider>

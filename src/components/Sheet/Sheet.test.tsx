@@ -1,4 +1,4 @@
-import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '@test/renderScreen';
@@ -13,7 +13,7 @@ it.each([
   await screen.findByRole('heading', { name: 'Menu' });
 
   // Without a layout, the library never finishes its animation.
-  act(() => screen.UNSAFE_getByType(BottomSheetModal.type).props.onChange(snapIndex));
+  act(() => screen.UNSAFE_getByType(BottomSheet.type).props.onChange(snapIndex));
 
   expect(adapters.system.moveScreenReaderFocus).toHaveBeenCalledTimes(expectedCount);
 });

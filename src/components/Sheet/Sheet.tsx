@@ -1,5 +1,6 @@
-import { BottomSheetModal, BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
@@ -35,35 +36,15 @@ function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-/** A bottom sheet for pickers and menus. Text input belongs in a Dialog. */
-export function Sheet({
-  visible,
-  title,
-  onClose,
-  children,
-}: PropsWithChildren<SheetProps>): ReactElement {
+function OpenSheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<View>(null);
-  const isPresentedRef = useRef(false);
   const padding = { paddingHorizontal: sizes.gutter, paddingBottom: insets.bottom + spacing.xl };
 
-  useEffect(() => {
-    if (visible) {
-      Keyboard.dismiss();
-      isPresentedRef.current = true;
-      sheetRef.current?.present();
-    } else if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      sheetRef.current?.dismiss();
-    }
-  }, [visible]);
-  useEffect(
-    () => (visible ? system.interceptBackButton(onClose) : undefined),
-    [visible, system, onClose],
-  );
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => system.interceptBackButton(onClose), [system, onClose]);
 
   // A sheet is not a native window, so a screen reader would stay on the screen behind it.
   function focusTitle(snapIndex: number): void {
@@ -72,27 +53,18 @@ export function Sheet({
     }
   }
 
-  function handleDismiss(): void {
-    // After a close by the owner, another call could undo the state that it has set since.
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
-  }
-
   return (
-    <BottomSheetModal
-      ref={sheetRef}
+    <BottomSheet
+      enablePanDownToClose
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       topInset={insets.top + spacing.xxxl}
-      stackBehavior="push"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onChange={focusTitle}
-      onDismiss={handleDismiss}
+      onClose={onClose}
     >
       <BottomSheetScrollView>
         <Column
@@ -112,8 +84,16 @@ export function Sheet({
           {children}
         </Column>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </BottomSheet>
   );
+}
+
+/**
+ * A bottom sheet for pickers and menus. Text input belongs in a Dialog. It unmounts to close,
+ * because BottomSheetModal can stay on screen when it is dismissed while it is still opening.
+ */
+export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement | null {
+  return props.visible ? <Portal><OpenSheet {...props} /></Portal> : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({

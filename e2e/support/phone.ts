@@ -78,7 +78,10 @@ export async function setAirplaneMode(page: Page, isOffline: boolean): Promise<v
 /** Waits until the app has stored `text`, in its offline cache or a draft, and then restarts it. */
 export async function restartAfterStoring(page: Page, text: string): Promise<void> {
   await page.waitForFunction(
-    (expected) => Object.entries<string>(localStorage).some(([key, item]) => key.startsWith('persist:') && item.includes(expected)),
+    (expected) =>
+      Object.entries<string>(localStorage).some(
+        ([key, item]) => key.startsWith('persist:') && item.includes(expected),
+      ),
     text,
   );
   await page.reload();

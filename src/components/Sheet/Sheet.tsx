@@ -93,7 +93,11 @@ function OpenSheet({ title, onClose, children }: PropsWithChildren<SheetProps>):
  * because BottomSheetModal can stay on screen when it is dismissed while it is still opening.
  */
 export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement | null {
-  return props.visible ? <Portal><OpenSheet {...props} /></Portal> : null;
+  return props.visible ? (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  ) : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({

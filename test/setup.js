@@ -31,6 +31,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The sheet's scroll view needs a native node handle.
 jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet'),
   BottomSheetScrollView: require('react-native').ScrollView,
 }));

@@ -62,7 +62,8 @@ LEFT JOIN memberships membership ON membership.id = (
   WHERE m.user_id = f.subject_id AND m.building_id = f.building_id
   ORDER BY m.is_staff DESC, m.created_at LIMIT 1
 )
-WHERE EXISTS (SELECT FROM flag_readers r WHERE r.flag_id = f.id AND r.user_id = @user_id)
+-- The array makes the planner select the user's flags before it joins the other tables.
+WHERE f.id = ANY (ARRAY(SELECT r.flag_id FROM flag_readers r WHERE r.user_id = @user_id))
   AND (f.created_at, f.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY f.created_at DESC, f.id DESC
 LIMIT @row_limit::int;

@@ -79,6 +79,8 @@ func readImportFile(form *multipart.Reader) (unitimport.Result, error) {
 	switch {
 	case errors.Is(err, unitimport.ErrTooManyRows):
 		return file, apperr.NewInvalidField("file", "import_too_many_rows").WithLimit(unitimport.MaxRowCount)
+	case errors.Is(err, unitimport.ErrCodePage):
+		return file, apperr.NewInvalidField("file", "import_code_page")
 	case errors.Is(err, unitimport.ErrNoRows):
 		return file, apperr.NewInvalidField("file", "import_empty")
 	case err != nil:

@@ -102,6 +102,12 @@ func TestImportRefusesEmptyOrUnreadableFile(t *testing.T) {
 	assert.Equal(t, "import_unreadable", f.postImport("%PDF-1.7").GetProblem().Reason)
 }
 
+func TestImportRefusesMacintoshCodePage(t *testing.T) {
+	response := createFixture(t).postImport("Geb\x8aude;Stra\xa7e;Einheit\nHaus 1;Ring 1;1\n")
+
+	assert.Equal(t, "import_code_page", response.GetProblem().Reason)
+}
+
 func TestImportRefusesUnknownTimeZone(t *testing.T) {
 	response := createFixture(t).manager.PostFile("/buildings/import?timeZone=Berlin", "units.csv", []byte(importFile))
 

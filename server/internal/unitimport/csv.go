@@ -16,12 +16,16 @@ var (
 )
 
 func readCSV(content []byte) (Result, error) {
-	text, err := decodeText(content)
+	text, encodingName, err := decodeText(content)
 	if err != nil {
 		return Result{}, errors.Join(ErrUnreadable, err)
 	}
 	text = csvNormalizer.Replace(text)
-	return readFirstTable(delimiters, func(delimiter rune) (*table, error) { return readRecords(text, delimiter) })
+	result, err := readFirstTable(delimiters, func(delimiter rune) (*table, error) { return readRecords(text, delimiter) })
+	if err == nil && encodingName == "windows-1252" && hasGarbledText(result, text) {
+		return Result{}, ErrCodePage
+	}
+	return result, err
 }
 
 func readRecords(text string, delimiter rune) (*table, error) {

@@ -16,7 +16,9 @@ func TestDecodeTextReadsSingleUmlautAtAnyPosition(t *testing.T) {
 		for _, expected := range []string{"Über,1", "Haus,Dachgeschoß", strings.Repeat("Haus,1\n", 500) + "Süd,1\n"} {
 			content := lo.Must(fileEncoding.NewEncoder().Bytes([]byte(expected)))
 
-			assert.Equal(t, expected, lo.Must(decodeText(content)))
+			actual, _ := lo.Must2(decodeText(content))
+
+			assert.Equal(t, expected, actual)
 		}
 	}
 }

@@ -18,6 +18,7 @@ const (
 // The errors that refuse a file as a whole.
 var (
 	ErrUnreadable  = errors.New("the file is neither CSV nor a readable xlsx workbook")
+	ErrCodePage    = errors.New("the file is in neither a Unicode encoding nor Windows-1252")
 	ErrNoRows      = errors.New("the file has no data row")
 	ErrTooManyRows = fmt.Errorf("the file has more than %d data rows", MaxRowCount)
 )
@@ -59,7 +60,7 @@ func NewBuildingKey(name, street string) BuildingKey {
 	return BuildingKey{strings.ToLower(name), strings.ToLower(street)}
 }
 
-// Read parses content. Its error wraps ErrUnreadable, ErrNoRows or ErrTooManyRows.
+// Read parses content. Its error wraps ErrUnreadable, ErrCodePage, ErrNoRows or ErrTooManyRows.
 func Read(content []byte) (Result, error) {
 	if len(content) == 0 {
 		return Result{}, ErrNoRows

@@ -12,6 +12,7 @@ export * from './DetailHeader/DetailHeader';
 export * from './DetailScreen/DetailScreen';
 export * from './Dialog/ConfirmProvider';
 export * from './Dialog/Dialog';
+export * from './Dialog/FormDialog';
 export * from './Dialog/useConfirmedAction';
 export * from './DraftScreen/DraftScreen';
 export * from './EmptyState/EmptyState';

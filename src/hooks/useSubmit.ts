@@ -12,13 +12,17 @@ export type Submission = {
   error: unknown;
 };
 
+export function hasInvalidFields(error: unknown): boolean {
+  return getFailure(error).reason === 'fields_invalid';
+}
+
 /**
  * Validates `form` and calls `send`, never twice at once. The server's field errors appear beside
- * the fields of the same name.
+ * the fields of the same path, such as "contacts.0.phone".
  */
 export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  send: (values: Values) => Promise<unknown>,
+  send: (values: Values) => unknown,
 ): Submission {
   const [error, setError] = useState<unknown>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -30,8 +34,9 @@ export function useSubmit<Values extends FieldValues>(
     if (cause instanceof Error && !(cause instanceof ApiError)) {
       crashReporter.recordError(cause);
     }
-    const fieldErrors =
-      getFailure(cause).errors?.filter(({ field }) => field in form.getValues()) ?? [];
+    const fieldErrors = (getFailure(cause).errors ?? []).filter(
+      ({ field }) => form.getValues(field as Path<Values>) !== undefined,
+    );
     for (const { field, reason, limit } of fieldErrors) {
       form.setError(
         field as Path<Values>,
@@ -59,8 +64,7 @@ export function useSubmit<Values extends FieldValues>(
   }
 
   const { errors } = useFormState({ control: form.control });
-  const isCorrected =
-    getFailure(error).reason === 'fields_invalid' && Object.keys(errors).length === 0;
+  const isCorrected = hasInvalidFields(error) && Object.keys(errors).length === 0;
 
   return { submit: () => void submit(), isSubmitting, error: isCorrected ? null : error };
 }

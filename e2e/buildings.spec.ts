@@ -187,7 +187,6 @@ test('a resident calls a new emergency contact offline without having opened it'
   await pressButton(managerPage, 'Add contact');
   await managerPage.getByLabel('Name', { exact: true }).fill('Night plumber');
   await managerPage.getByLabel('Phone number').fill('030 23125 110');
-  await pressButton(managerPage, 'Done');
   const refetch = residentPage.waitForResponse(
     async (response) =>
       response.url().endsWith(building.id) && (await response.text()).includes('Night plumber'),

@@ -63,12 +63,8 @@ export function BuildingFields({
         />
       </Card>
       <SectionHeader title={t('navigation.contacts')} />
+      <ContactsField form={form} />
       <Card>
-        <Controller
-          control={control}
-          name="contacts"
-          render={({ field }) => <ContactsField contacts={field.value} onChange={field.onChange} />}
-        />
         <FormTextField
           control={control}
           name="emergencyInstructions"

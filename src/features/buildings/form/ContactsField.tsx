@@ -1,65 +1,82 @@
-import { isEqual, uniqWith } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
+import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Contact } from '@/api/types';
-import { Button, Column, IconButton, ListRow, Row } from '@/components';
+import { Button, Card, Column, Icon, IconButton, ListRow, Row } from '@/components';
 import { joinCaption } from '@/i18n/formatters';
 
-import { buildingLimits } from './buildingForm';
-import { ContactDialog } from './ContactDialog';
+import { buildingLimits, contactSchema, type BuildingFormValues } from './buildingForm';
+import { ContactFields } from './ContactFields';
 
-type ContactsFieldProps = { contacts: Contact[]; onChange(contacts: Contact[]): void };
+const EMPTY_CONTACT: Contact = { kind: 'emergency', name: '', phone: '', email: '', note: '' };
 
-export function ContactsField({ contacts, onChange }: ContactsFieldProps): ReactElement {
+type ContactsFieldProps = { form: UseFormReturn<BuildingFormValues> };
+type ContactCardProps = ContactsFieldProps & {
+  index: number;
+  initialContact: Contact;
+  onRemove(): void;
+};
+
+/** An invalid contact starts expanded and no contact collapses, so every error is visible. */
+function ContactCard({ form, index, initialContact, onRemove }: ContactCardProps): ReactElement {
   const { t } = useTranslation();
-  // Equal to contacts.length for a new contact.
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const [isExpanded, setIsExpanded] = useState(
+    () => !contactSchema.safeParse(initialContact).success,
+  );
+  const { kind, name, phone, email } = useWatch({
+    control: form.control,
+    name: `contacts.${index}`,
+    defaultValue: initialContact,
+  });
+  const title = name.trim() || t('buildings.contacts.new');
 
-  function saveContact(index: number, contact: Contact): void {
-    onChange(
-      uniqWith([...contacts.slice(0, index), contact, ...contacts.slice(index + 1)], isEqual),
-    );
-  }
+  return (
+    <Card gap="lg">
+      <Row gap="xs">
+        <Column fill>
+          <ListRow
+            icon={kind === 'emergency' ? 'warning' : 'call'}
+            tone={kind === 'emergency' ? 'danger' : 'primary'}
+            title={title}
+            subtitle={joinCaption(t(`buildings.contacts.kinds.${kind}`), phone || email)}
+            trailing={!isExpanded && <Icon name="create-outline" size={22} color="link" />}
+            onPress={isExpanded ? undefined : (): void => setIsExpanded(true)}
+          />
+        </Column>
+        <IconButton
+          icon="trash-outline"
+          label={t('buildings.contacts.remove', { name: title })}
+          onPress={onRemove}
+        />
+      </Row>
+      {isExpanded && <ContactFields form={form} index={index} />}
+    </Card>
+  );
+}
+
+export function ContactsField({ form }: ContactsFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'contacts' });
 
   return (
     <>
-      {contacts.map((contact, index) => (
-        <Row key={index} gap="xs">
-          <Column fill>
-            <ListRow
-              icon={contact.kind === 'emergency' ? 'warning' : 'call'}
-              tone={contact.kind === 'emergency' ? 'danger' : 'primary'}
-              title={contact.name}
-              subtitle={joinCaption(
-                t(`buildings.contacts.kinds.${contact.kind}`),
-                contact.phone || contact.email,
-              )}
-              trailing={false}
-              onPress={() => setEditedIndex(index)}
-            />
-          </Column>
-          <IconButton
-            icon="close"
-            label={t('buildings.contacts.remove', { name: contact.name })}
-            onPress={() => onChange(contacts.filter((other) => other !== contact))}
-          />
-        </Row>
+      {fields.map(({ id, ...contact }, index) => (
+        <ContactCard
+          key={id}
+          form={form}
+          index={index}
+          initialContact={contact}
+          onRemove={() => remove(index)}
+        />
       ))}
-      {contacts.length < buildingLimits.contacts.maxItems && (
+      {fields.length < buildingLimits.contacts.maxItems && (
         <Button
           compact
           variant="outline"
           icon="add"
           label={t('buildings.contacts.add')}
-          onPress={() => setEditedIndex(contacts.length)}
-        />
-      )}
-      {editedIndex !== null && (
-        <ContactDialog
-          contact={contacts[editedIndex]}
-          onSave={(contact) => saveContact(editedIndex, contact)}
-          onClose={() => setEditedIndex(null)}
+          onPress={() => append(EMPTY_CONTACT, { focusName: `contacts.${fields.length}.name` })}
         />
       )}
     </>

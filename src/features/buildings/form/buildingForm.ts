@@ -1,3 +1,4 @@
+import { isEqual, uniqWith } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
@@ -37,8 +38,8 @@ export const buildingFormSchema = z.object({
   timeZone: timeZoneSchema,
   photos: z.array(photoSchema),
   houseRules: createTextSchema(buildingLimits.houseRules),
-  // ContactDialog validates each contact.
-  contacts: z.custom<Building['contacts']>(),
+  // The server refuses identical contacts.
+  contacts: z.array(contactSchema).overwrite((contacts) => uniqWith(contacts, isEqual)),
   emergencyInstructions: createTextSchema(buildingLimits.emergencyInstructions),
 });
 

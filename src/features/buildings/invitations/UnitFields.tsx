@@ -20,7 +20,7 @@ export function UnitFields({ buildingId, control }: UnitFieldsProps): ReactEleme
   const { data: unit, error } = useUnit(unitId.field.value);
   const occupancy = unit?.occupancies.find((candidate) => candidate.role === role);
   const names = occupancy?.members.map((member) => member.displayName).join(', ');
-  const unitLabel = t('buildings.import.columns.unit');
+  const unitLabel = t('buildings.units.unit');
 
   return (
     <>

@@ -31,7 +31,7 @@ function UnitDetail({
   const deleteUnit = useDeleteUnit();
   const deletion = useConfirmedAction();
   const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
-  const title = query.data?.label ?? t('buildings.import.columns.unit');
+  const title = query.data?.label ?? t('buildings.units.unit');
 
   const confirmDeletion = (): Promise<void> =>
     deletion.confirmAndRun({

@@ -78,6 +78,15 @@ describe('content', () => {
     expect(screen.getByText('Text 1')).toBeVisible();
   });
 
+  it('explains why earlier messages cannot be loaded', async () => {
+    const { api } = await renderWithChat(ChatScreen, { messages: createMessages(500) });
+    api.isOffline = true;
+
+    await pressControl('Earlier messages');
+
+    expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+  });
+
   it('explains a conversation that does not exist', async () => {
     await renderWithChat(ChatScreen, {
       messages: [],

@@ -7,6 +7,7 @@ import { ScrollView, type NativeScrollEvent } from 'react-native';
 import type { Conversation, Message } from '@/api/types';
 import { Button, Column, EmptyState, IconButton } from '@/components';
 import { useLoadOlderMessages } from '@/hooks/queries/messages';
+import { showErrorToast } from '@/hooks/toast';
 import { useOutboxEntries } from '@/hooks/useOutbox';
 import { createStyles, shadows, sizes, spacing } from '@/theme';
 
@@ -54,9 +55,9 @@ export function MessageList({ conversation, messages }: MessageListProps): React
   const firstSequence = messages[0]?.sequence ?? 1;
   const menuMessage = rows.find(({ key }) => key === menu.messageKey);
 
-  function loadOlderMessages(): void {
+  function loadOlderMessages(onError?: (error: unknown) => void): void {
     if (firstSequence > 1 && !olderPage.isPending) {
-      olderPage.mutate(firstSequence);
+      olderPage.mutate(firstSequence, { onError });
     }
   }
 
@@ -100,7 +101,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
           animateAutoScrollToBottom: false,
         }}
         keyboardShouldPersistTaps="handled"
-        onStartReached={loadOlderMessages}
+        onStartReached={() => loadOlderMessages()}
         onStartReachedThreshold={LOAD_OLDER_THRESHOLD}
         onScroll={({ nativeEvent }) => setIsAwayFromEnd(isScrolledAwayFromEnd(nativeEvent))}
         ListHeaderComponent={
@@ -110,7 +111,7 @@ export function MessageList({ conversation, messages }: MessageListProps): React
               variant="text"
               label={t('chat.loadOlder')}
               loading={olderPage.isPending}
-              onPress={loadOlderMessages}
+              onPress={() => loadOlderMessages(showErrorToast)}
             />
           ) : null
         }

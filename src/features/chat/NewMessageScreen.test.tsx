@@ -45,6 +45,15 @@ it('opens the chat with the chosen member', async () => {
   expect(screen).toHavePathname(`/conversations/${CONVERSATION_ID}`);
 });
 
+it('opens an existing chat without a request', async () => {
+  const { api } = await renderWithChat(NewMessageScreen, { stubs });
+
+  await pressControl(/Lena Hoffmann/);
+
+  expect(screen).toHavePathname(`/conversations/${CONVERSATION_ID}`);
+  expect(api.listRequests('POST /conversations')).toEqual([]);
+});
+
 it('explains that a new chat needs a connection', async () => {
   const { api } = await renderScreen(NewMessageScreen, { stubs });
   api.isOffline = true;

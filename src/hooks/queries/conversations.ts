@@ -24,7 +24,7 @@ import type {
 
 import { showErrorToast } from '../toast';
 import { useDetailQuery } from './detail';
-import { redactRemovedMessages } from './messages';
+import { initializeMessages, redactRemovedMessages } from './messages';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
 const LIST_KEY = ['conversations', 'list'];
@@ -72,7 +72,20 @@ export function useRecipients(searchText: string): PagedQuery<Recipient> {
   });
 }
 
-/** Gets or creates the conversation with a member. Without a connection it uses the cached one. */
+function findCachedConversation(
+  queryClient: QueryClient,
+  peerId: string,
+): Conversation | undefined {
+  return queryClient
+    .getQueryData<InfiniteData<ConversationPage>>(getListKey(''))
+    ?.pages.flatMap((page) => page.items)
+    .find(({ peer }) => peer.id === peerId);
+}
+
+/**
+ * Gets or creates the conversation with a member. A cached one needs a request only to attach a
+ * listing, and is used as it is when that request does not reach the server.
+ */
 export function useStartConversation(): UseMutationResult<
   Conversation,
   unknown,
@@ -80,19 +93,24 @@ export function useStartConversation(): UseMutationResult<
 > {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (request) =>
-      createConversation(request).catch((error: unknown) => {
-        const cached = queryClient
-          .getQueryData<InfiniteData<ConversationPage>>(getListKey(''))
-          ?.pages.flatMap((page) => page.items)
-          .find(({ peer }) => peer.id === request.recipientId);
+    async mutationFn(request) {
+      const cached = findCachedConversation(queryClient, request.recipientId);
+      if (cached && !request.listingId) {
+        return cached;
+      }
+      return createConversation(request).catch((error: unknown) => {
         if (!cached || isRefusal(error)) {
           throw error;
         }
         return cached;
-      }),
-    onSuccess: (conversation) =>
-      queryClient.setQueryData(getDetailKey(conversation.id), conversation),
+      });
+    },
+    onSuccess(conversation) {
+      queryClient.setQueryData(getDetailKey(conversation.id), conversation);
+      if (!conversation.lastMessage) {
+        initializeMessages(queryClient, conversation.id);
+      }
+    },
     onError: showErrorToast,
   });
 }

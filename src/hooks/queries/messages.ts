@@ -57,6 +57,11 @@ function createMessagesQuery(conversationId: string): UseQueryOptions<Message[]>
   });
 }
 
+/** Lets a conversation without messages render before its first fetch. */
+export function initializeMessages(queryClient: QueryClient, conversationId: string): void {
+  queryClient.setQueryData<Message[]>(getMessagesKey(conversationId), (messages = []) => messages);
+}
+
 /** Adds messages to a conversation that is in the cache, and catches up if that leaves a gap. */
 export function storeMessages(
   queryClient: QueryClient,

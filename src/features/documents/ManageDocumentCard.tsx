@@ -13,12 +13,12 @@ import { ReplaceFileRow } from './ReplaceFileRow';
 export function ManageDocumentCard({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation();
   const { confirmAndRun } = useConfirmedAction(showErrorToast);
-  const updateDocument = useUpdateDocument(document.id).mutateAsync;
-  const deleteDocument = useDeleteDocument(document.id).mutateAsync;
+  const updateDocument = useUpdateDocument();
+  const deleteDocument = useDeleteDocument();
   const [openPrompt, setOpenPrompt] = useState<'rename' | 'move' | null>(null);
 
   async function moveDocument(folder: DocumentFolder): Promise<void> {
-    await updateDocument({ folder });
+    await updateDocument(document.id, { folder });
     showToast(t('documents.manage.moved', { folder: t(`documents.folders.${folder}`) }));
   }
 
@@ -29,7 +29,7 @@ export function ManageDocumentCard({ document }: { document: Document }): ReactE
       message: t('documents.manage.deleteMessage', { title: document.title }),
       confirmLabel: t('common.delete'),
       successMessage: t('documents.manage.deleted'),
-      run: () => deleteDocument().then(goBack),
+      run: () => deleteDocument(document.id).then(goBack),
     });
   }
 

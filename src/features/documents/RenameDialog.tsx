@@ -22,13 +22,13 @@ export function RenameDialog({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const updateDocument = useUpdateDocument(document.id).mutateAsync;
+  const updateDocument = useUpdateDocument();
   const form = useForm({
     resolver: zodResolver(renameSchema),
     defaultValues: { title: document.title },
   });
   const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
-    await updateDocument(values);
+    await updateDocument(document.id, values);
     onClose();
     showToast(t('documents.manage.renamed'));
   });

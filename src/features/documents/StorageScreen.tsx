@@ -26,7 +26,7 @@ const LARGEST_FILE_COUNT = 10;
 function StorageUsage({ files }: { files: StoredFile[] }): ReactElement {
   const { t } = useTranslation();
   const { confirmAndRun, isPending } = useConfirmedAction(showErrorToast);
-  const clearFileCache = useClearFileCache().mutateAsync;
+  const clearFileCache = useClearFileCache();
 
   function confirmClearing(): Promise<void> {
     return confirmAndRun({

@@ -23,7 +23,7 @@ type BatchUpload = {
 
 export function useBatchUpload(form: UploadForm, buildingId: string): BatchUpload {
   const { fileStorage } = useAdapters();
-  const createDocument = useCreateDocument().mutateAsync;
+  const createDocument = useCreateDocument();
   const [fileStates, setFileStates] = useState<FileStates>({});
 
   /** Resolves to the media key, or to null when the file is refused. */

@@ -2,17 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { closeListing, reopenListing } from '@/api/services/listings';
 import type { Listing } from '@/api/types';
 import { Button, Card, ListRow, Row, SwitchRow, useConfirmedAction } from '@/components';
-import { useCacheListing, useReserveListing } from '@/hooks/queries/listings';
+import { useCloseListing, useReopenListing, useReserveListing } from '@/hooks/queries/listings';
 import { showErrorToast } from '@/hooks/toast';
 import { formatDate } from '@/i18n/formatters';
 
-const STATUS_CHANGES = {
-  close: { icon: 'lock-closed', changeStatus: closeListing },
-  reopen: { icon: 'refresh', changeStatus: reopenListing },
-} as const;
+import { getCurrentStatus } from './listingRules';
 
 /** The author's settings for an open listing. */
 export function AuthorCard({ listing }: { listing: Listing }): ReactElement {
@@ -41,19 +37,20 @@ export function AuthorCard({ listing }: { listing: Listing }): ReactElement {
 export function AuthorButtons({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const { confirmAndRun, isPending } = useConfirmedAction(showErrorToast);
-  const cacheListing = useCacheListing();
-  const change = listing.status === 'open' ? 'close' : 'reopen';
-  const { icon, changeStatus } = STATUS_CHANGES[change];
+  const closeListing = useCloseListing();
+  const reopenListing = useReopenListing();
+  const isOpen = getCurrentStatus(listing) === 'open';
+  const change = isOpen ? 'close' : 'reopen';
 
   function confirmChange(): Promise<void> {
     return confirmAndRun({
-      icon,
+      icon: isOpen ? 'lock-closed' : 'refresh',
       tone: 'primary',
       title: t(`listings.${change}.title`),
       message: t(`listings.${change}.message`),
       confirmLabel: t(`listings.${change}.action`),
       successMessage: t(`listings.${change}.done`),
-      run: () => changeStatus(listing.id).then(cacheListing),
+      run: () => (isOpen ? closeListing : reopenListing)(listing.id),
     });
   }
 
@@ -65,7 +62,7 @@ export function AuthorButtons({ listing }: { listing: Listing }): ReactElement {
         label={t('common.edit')}
         onPress={() => router.push(`/listings/${listing.id}/edit`)}
       />
-      {(change === 'close' || listing.canReopen) && (
+      {(isOpen || listing.canReopen) && (
         <Button
           grow
           label={t(`listings.${change}.action`)}

@@ -3,9 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updateListing } from '@/api/services/listings';
 import { DetailScreen, EmptyState, goBack, QueryContent } from '@/components';
-import { useListing } from '@/hooks/queries/listings';
+import { useListing, useUpdateListing } from '@/hooks/queries/listings';
 import { showToast } from '@/hooks/toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
@@ -16,6 +15,7 @@ export function EditListingScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const userId = useCurrentUser().id;
   const query = useListing(id);
+  const updateListing = useUpdateListing();
   const listing = query.data;
 
   if (listing?.authorId !== userId || listing.status === 'removed') {

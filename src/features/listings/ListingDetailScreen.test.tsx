@@ -168,6 +168,13 @@ describe('for the author', () => {
     expect(screen.queryByRole('button', { name: 'Reopen' })).toBeNull();
   });
 
+  it('shows a listing that has expired since it was loaded as closed', async () => {
+    await renderDetail(createOwnListing({ expiresAt: '2027-01-08T08:00:00Z' }));
+
+    expect(screen.getByText('This listing is closed.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Close listing' })).toBeNull();
+  });
+
   it('opens the edit form', async () => {
     await renderDetail(createOwnListing());
 

@@ -18,7 +18,6 @@ import {
   SegmentedControl,
   SubmitButton,
 } from '@/components';
-import { useCacheListing } from '@/hooks/queries/listings';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { photoSchema, useUploadPhotos } from '@/hooks/useFormFiles';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -64,7 +63,6 @@ export function ListingForm({
 }: ListingFormProps): ReactElement {
   const { t } = useTranslation();
   const uploadPhotos = useUploadPhotos();
-  const cacheListing = useCacheListing();
   const draft = useDraftForm<ListingValues>({
     key: draftKey,
     schema: listingSchema,
@@ -81,7 +79,6 @@ export function ListingForm({
       },
       clientId,
     );
-    cacheListing(listing);
     draft.clearDraft();
     onSaved(listing);
   });

@@ -17,7 +17,7 @@ export function ListingMenu({ listing, isAuthor, ...sheetProps }: ListingMenuPro
   const isPropertyManager = useMemberBuilding(listing.buildingId)?.isPropertyManager ?? false;
   const [openDialog, setOpenDialog] = useState<'flag' | 'remove' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
-  const deleteListing = useDeleteListing(listing.id).mutateAsync;
+  const deleteListing = useDeleteListing();
 
   function confirmDeletion(): Promise<void> {
     return confirmAndRun({
@@ -26,7 +26,7 @@ export function ListingMenu({ listing, isAuthor, ...sheetProps }: ListingMenuPro
       message: t('listings.delete.message'),
       confirmLabel: t('common.delete'),
       successMessage: t('listings.delete.done'),
-      run: () => deleteListing().then(goBack),
+      run: () => deleteListing(listing.id).then(goBack),
     });
   }
 

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Listing } from '@/api/types';
 import { Banner } from '@/components';
 
+import { getCurrentStatus } from './listingRules';
+
 type ListingStatusBannerProps = { listing: Listing; isAuthor: boolean };
 
 /** Explains a closed or removed listing, and renders nothing for an open one. */
@@ -12,7 +14,7 @@ export function ListingStatusBanner({
   isAuthor,
 }: ListingStatusBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  switch (listing.status) {
+  switch (getCurrentStatus(listing)) {
     case 'open':
       return null;
     case 'closed':
@@ -21,8 +23,9 @@ export function ListingStatusBanner({
           icon="lock-closed"
           tone="neutral"
           message={t('listings.closedNotice')}
+          // `canReopen` is outdated for a listing that has expired in the cache.
           detail={
-            isAuthor
+            isAuthor && listing.status === 'closed'
               ? t(listing.canReopen ? 'listings.reopen.available' : 'listings.reopen.used')
               : undefined
           }

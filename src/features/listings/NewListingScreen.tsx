@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listingCategoryValues } from '@/api/generated/schema';
-import { createListing } from '@/api/services/listings';
 import type { Listing } from '@/api/types';
 import { useConfirm } from '@/components';
+import { useCreateListing } from '@/hooks/queries/listings';
 import { useListingSubscriptions } from '@/hooks/queries/listingSubscriptions';
 import { showToast } from '@/hooks/toast';
 import { useActiveBuilding } from '@/hooks/useMemberBuildings';
@@ -19,6 +19,7 @@ export function NewListingScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ kind?: string; category?: string }>();
   const building = useActiveBuilding();
+  const createListing = useCreateListing();
   const requestConfirmation = useConfirm();
   const { isSubscribed, setSubscribed } = useListingSubscriptions();
 

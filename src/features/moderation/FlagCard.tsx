@@ -9,12 +9,12 @@ import { useMemberBuilding } from '@/hooks/useMemberBuildings';
 import { formatRelativeTime, joinCaption } from '@/i18n/formatters';
 import { createStyles, radius, spacing } from '@/theme';
 
-export type FlagResolution = 'dismiss' | 'removeListing' | 'removeMessage';
+import { CloseFlagButton } from './CloseFlagButton';
 
-const TARGETS: Record<FlagTargetType, { icon: IconName; removal?: FlagResolution }> = {
-  listing: { icon: 'pricetags', removal: 'removeListing' },
-  message: { icon: 'chatbubble', removal: 'removeMessage' },
-  member: { icon: 'person' },
+const TARGET_ICONS: Record<FlagTargetType, IconName> = {
+  listing: 'pricetags',
+  message: 'chatbubble',
+  member: 'person',
 };
 
 function FlaggedContent({ flag }: { flag: Flag }): ReactElement {
@@ -24,7 +24,7 @@ function FlaggedContent({ flag }: { flag: Flag }): ReactElement {
     <Column gap="xs" style={styles.content}>
       {flag.title !== '' && <AppText variant="title">{flag.title}</AppText>}
       {flag.text !== '' && <AppText>{flag.text}</AppText>}
-      <PhotoGrid key={flag.id} photos={flag.photoKeys} />
+      <PhotoGrid photos={flag.photoKeys} />
       {flag.targetType === 'listing' && (
         <Button
           compact
@@ -38,18 +38,18 @@ function FlaggedContent({ flag }: { flag: Flag }): ReactElement {
   );
 }
 
-type FlagCardProps = { flag: Flag; onResolve(resolution: FlagResolution): void };
+type FlagCardProps = { flag: Flag; onRemoveListing(): void };
 
-export function FlagCard({ flag, onResolve }: FlagCardProps): ReactElement {
+/** It holds the state of its requests, so give it a key in a list that recycles rows. */
+export function FlagCard({ flag, onRemoveListing }: FlagCardProps): ReactElement {
   const { t } = useTranslation();
   const building = useMemberBuilding(flag.buildingId);
-  const { icon, removal } = TARGETS[flag.targetType];
   const { subject, subjectMembershipId, flaggedBy } = flag;
 
   return (
     <Card>
       <ListRow
-        icon={icon}
+        icon={TARGET_ICONS[flag.targetType]}
         tone="warning"
         title={t(`moderation.reasons.${flag.reason}`)}
         subtitle={joinCaption(t(`moderation.targets.${flag.targetType}`), building?.name)}
@@ -78,20 +78,17 @@ export function FlagCard({ flag, onResolve }: FlagCardProps): ReactElement {
         }
       />
       <Row wrap>
-        <Button
-          compact
-          grow
-          variant="outline"
-          label={t('moderation.dismiss.action')}
-          onPress={() => onResolve('dismiss')}
-        />
-        {removal && (
+        <CloseFlagButton flagId={flag.id} resolution="dismiss" />
+        {flag.targetType === 'message' && (
+          <CloseFlagButton flagId={flag.id} resolution="removeMessage" />
+        )}
+        {flag.targetType === 'listing' && (
           <Button
             compact
             grow
             variant="dangerOutline"
-            label={t(`moderation.${removal}.action`)}
-            onPress={() => onResolve(removal)}
+            label={t('moderation.removeListing.action')}
+            onPress={onRemoveListing}
           />
         )}
       </Row>

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
-import { removeListing } from '@/api/services/listings';
 import { Dialog, ErrorBanner, FormTextField } from '@/components';
-import { useInvalidateFlags } from '@/hooks/queries/flags';
-import { useCacheListing } from '@/hooks/queries/listings';
+import { useRemoveListing } from '@/hooks/queries/listings';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema } from '@/utils/validation';
@@ -23,12 +21,10 @@ export function RemoveListingDialog({
   onClose,
 }: RemoveListingDialogProps): ReactElement {
   const { t } = useTranslation();
-  const cacheListing = useCacheListing();
-  const invalidateFlags = useInvalidateFlags();
+  const removeListing = useRemoveListing();
   const form = useForm({ resolver: zodResolver(removalSchema), defaultValues: { reason: '' } });
   const submission = useSubmit(form, async (values) => {
-    cacheListing(await removeListing(listingId, values));
-    void invalidateFlags();
+    await removeListing(listingId, values);
     onClose();
     showToast(t('moderation.removeListing.done'));
   });

@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -20,8 +21,8 @@ import type { Building, BuildingStats, BuildingSummary, ImportResult } from '@/a
 import { useAdapters } from '@/context/runtime';
 import type { LocalFile } from '@/services/localFiles';
 
-import { createBuildingWriteHook, refetchBuildingData } from './buildingWrites';
 import { usePagedQuery, type PagedQuery } from './pagination';
+import { createWriteHook } from './writes';
 
 export function createBuildingQuery(id: string): UseQueryOptions<Building> {
   return {
@@ -61,6 +62,14 @@ export function useImportPreview(): UseMutationResult<ImportResult, Error, Local
   });
 }
 
+/** A write to buildings, units, codes or members affects the others, and the user's memberships. */
+export function refetchBuildingData(queryClient: QueryClient): Promise<unknown> {
+  return Promise.all([
+    queryClient.invalidateQueries({ queryKey: ['buildings'] }),
+    queryClient.invalidateQueries({ queryKey: ['me'] }),
+  ]);
+}
+
 /** The function resolves once the user's memberships include the new building. */
 export function useCreateBuilding(): typeof createBuilding {
   const queryClient = useQueryClient();
@@ -72,6 +81,6 @@ export function useCreateBuilding(): typeof createBuilding {
   };
 }
 
-export const useUpdateBuilding = createBuildingWriteHook(updateBuilding);
-export const useDeleteBuilding = createBuildingWriteHook(deleteBuilding);
-export const useImportUnits = createBuildingWriteHook(importUnits);
+export const useUpdateBuilding = createWriteHook(updateBuilding, refetchBuildingData);
+export const useDeleteBuilding = createWriteHook(deleteBuilding, refetchBuildingData);
+export const useImportUnits = createWriteHook(importUnits, refetchBuildingData);

@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { chunk, difference, uniq } from 'es-toolkit';
 import { useState } from 'react';
 
@@ -89,13 +83,13 @@ export function useFileCacheEviction(): UseQueryResult<string[]> {
   return useQuery({ queryKey: ['documents', 'cacheEviction'], queryFn: evictUnreadableFiles });
 }
 
-export function useClearFileCache(): UseMutationResult<void, Error, void> {
+export function useClearFileCache(): () => Promise<void> {
   const { fileStorage } = useAdapters();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => fileStorage.deleteDirectory(FILE_CACHE_DIRECTORY),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: CACHED_FILES_KEY }),
-  });
+  return () =>
+    fileStorage
+      .deleteDirectory(FILE_CACHE_DIRECTORY)
+      .finally(() => queryClient.invalidateQueries({ queryKey: CACHED_FILES_KEY }));
 }
 
 /** Opens or shares a file from the cache, and downloads it first if necessary. */

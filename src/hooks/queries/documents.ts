@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 
 import { RETRY_WHEN_ONLINE } from '@/api/queryClient';
 import {
@@ -15,15 +15,14 @@ import {
 import type {
   AudiencePreview,
   AudiencePreviewRequest,
-  CreateDocumentRequest,
   Document,
   DocumentOverview,
   QueryParams,
-  UpdateDocumentRequest,
 } from '@/api/types';
 
 import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
+import { createWriteHook } from './writes';
 
 const documentKeys = {
   all: ['documents'],
@@ -76,6 +75,10 @@ export function useAudiencePreview(
   });
 }
 
+function refetchDocuments(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: documentKeys.all });
+}
+
 function addOpenedDocument(
   { folders, recentlyOpened }: DocumentOverview,
   document: Document,
@@ -101,35 +104,19 @@ export function useMarkDocumentOpened(): (document: Document) => void {
     mutationFn: (document: Document) => markDocumentOpened(document.id),
     onMutate(document) {
       updateListItem<Document>(queryClient, documentKeys.lists, document.id, { isNew: false });
+      queryClient.setQueryData<Document>(
+        [...documentKeys.details, document.id],
+        (detail) => detail && { ...detail, isNew: false },
+      );
       queryClient.setQueryData<DocumentOverview>(
         [...documentKeys.overviews, document.buildingId],
         (overview) => overview && addOpenedDocument(overview, document),
       );
     },
-    onError: () => queryClient.invalidateQueries({ queryKey: documentKeys.all }),
+    onError: () => refetchDocuments(queryClient),
   }).mutate;
 }
 
-function useDocumentMutation<Result, Variables>(
-  mutationFn: (variables: Variables) => Promise<Result>,
-): UseMutationResult<Result, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: documentKeys.all }),
-  });
-}
-
-export function useCreateDocument(): UseMutationResult<Document, Error, CreateDocumentRequest> {
-  return useDocumentMutation(createDocument);
-}
-
-export function useUpdateDocument(
-  id: string,
-): UseMutationResult<Document, Error, UpdateDocumentRequest> {
-  return useDocumentMutation((request) => updateDocument(id, request));
-}
-
-export function useDeleteDocument(id: string): UseMutationResult<void, Error, void> {
-  return useDocumentMutation(() => deleteDocument(id));
-}
+export const useCreateDocument = createWriteHook(createDocument, refetchDocuments);
+export const useUpdateDocument = createWriteHook(updateDocument, refetchDocuments);
+export const useDeleteDocument = createWriteHook(deleteDocument, refetchDocuments);

@@ -8,8 +8,9 @@ import {
 } from '@/api/services/invitations';
 import type { Invitation, QueryParams } from '@/api/types';
 
-import { createBuildingWriteHook } from './buildingWrites';
+import { refetchBuildingData } from './buildings';
 import { usePagedQuery, type PagedQuery } from './pagination';
+import { createWriteHook } from './writes';
 
 export function useInvitations(
   buildingId: string,
@@ -21,8 +22,8 @@ export function useInvitations(
   });
 }
 
-export const useCreateInvitation = createBuildingWriteHook(createInvitation);
-export const useCreateInvitationBatch = createBuildingWriteHook(createInvitationBatch);
-export const useRevokeInvitation = createBuildingWriteHook(revokeInvitation);
-export const useReissueInvitation = createBuildingWriteHook(reissueInvitation);
-export const useMailInvitation = createBuildingWriteHook(mailInvitation);
+export const useCreateInvitation = createWriteHook(createInvitation, refetchBuildingData);
+export const useCreateInvitationBatch = createWriteHook(createInvitationBatch, refetchBuildingData);
+export const useRevokeInvitation = createWriteHook(revokeInvitation, refetchBuildingData);
+export const useReissueInvitation = createWriteHook(reissueInvitation, refetchBuildingData);
+export const useMailInvitation = createWriteHook(mailInvitation, refetchBuildingData);

@@ -1,12 +1,29 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { QueryKey, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  QueryClient,
+  QueryKey,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 
-import { deleteListing, getListing, listListings, reserveListing } from '@/api/services/listings';
+import {
+  closeListing,
+  createListing,
+  deleteListing,
+  getListing,
+  listListings,
+  removeListing,
+  reopenListing,
+  reserveListing,
+  updateListing,
+} from '@/api/services/listings';
 import type { Listing, QueryParams } from '@/api/types';
 
 import { showErrorToast } from '../toast';
 import { useDetailQuery } from './detail';
+import { refetchFlags } from './flags';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
+import { createWriteHook } from './writes';
 
 const LIST_KEY = ['listings', 'list'];
 
@@ -31,14 +48,11 @@ export function useListing(id: string): UseQueryResult<Listing> {
   });
 }
 
-/** Returns a function that shows the result of a write on every screen and refetches the lists. */
-export function useCacheListing(): (listing: Listing) => void {
-  const queryClient = useQueryClient();
-  return (listing) => {
-    queryClient.setQueryData(getDetailKey(listing.id), listing);
-    updateListItem(queryClient, LIST_KEY, listing.id, listing);
-    void queryClient.invalidateQueries({ queryKey: LIST_KEY });
-  };
+/** Shows the result of a write on every screen and refetches the lists. */
+function storeListing(queryClient: QueryClient, listing: Listing): void {
+  queryClient.setQueryData(getDetailKey(listing.id), listing);
+  updateListItem(queryClient, LIST_KEY, listing.id, listing);
+  void queryClient.invalidateQueries({ queryKey: LIST_KEY });
 }
 
 export function useReserveListing(listing: Listing): UseMutationResult<Listing, Error, boolean> {
@@ -51,7 +65,7 @@ export function useReserveListing(listing: Listing): UseMutationResult<Listing, 
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, { ...listing, reserved });
     },
-    onSuccess: useCacheListing(),
+    onSuccess: (saved) => storeListing(queryClient, saved),
     onError(error, reserved) {
       queryClient.setQueryData(queryKey, { ...listing, reserved: !reserved });
       showErrorToast(error);
@@ -59,10 +73,16 @@ export function useReserveListing(listing: Listing): UseMutationResult<Listing, 
   });
 }
 
-export function useDeleteListing(id: string): UseMutationResult<void, Error, void> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => deleteListing(id),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['listings'] }),
-  });
-}
+export const useCreateListing = createWriteHook(createListing, storeListing);
+export const useUpdateListing = createWriteHook(updateListing, storeListing);
+export const useCloseListing = createWriteHook(closeListing, storeListing);
+export const useReopenListing = createWriteHook(reopenListing, storeListing);
+
+export const useRemoveListing = createWriteHook(removeListing, (queryClient, listing) => {
+  storeListing(queryClient, listing);
+  refetchFlags(queryClient);
+});
+
+export const useDeleteListing = createWriteHook(deleteListing, (queryClient) =>
+  queryClient.invalidateQueries({ queryKey: ['listings'] }),
+);

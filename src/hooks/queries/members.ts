@@ -1,4 +1,4 @@
-import { type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
   assignStaff,
@@ -9,9 +9,10 @@ import {
 } from '@/api/services/members';
 import type { Member, QueryParams } from '@/api/types';
 
-import { createBuildingWriteHook } from './buildingWrites';
+import { refetchBuildingData } from './buildings';
 import { useDetailQuery } from './detail';
 import { findListItem, usePagedQuery, type PagedQuery } from './pagination';
+import { createWriteHook } from './writes';
 
 const LIST_KEY = ['buildings', 'members'];
 
@@ -33,6 +34,6 @@ export function useMember(membershipId: string): UseQueryResult<Member> {
   });
 }
 
-export const useAssignStaff = createBuildingWriteHook(assignStaff);
-export const useRemoveMember = createBuildingWriteHook(removeMember);
-export const useRecordMoveOut = createBuildingWriteHook(recordMoveOut);
+export const useAssignStaff = createWriteHook(assignStaff, refetchBuildingData);
+export const useRemoveMember = createWriteHook(removeMember, refetchBuildingData);
+export const useRecordMoveOut = createWriteHook(recordMoveOut, refetchBuildingData);

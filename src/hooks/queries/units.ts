@@ -1,11 +1,12 @@
-import { type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { createUnit, deleteUnit, getUnit, listUnits, updateUnit } from '@/api/services/units';
 import type { Unit } from '@/api/types';
 
-import { createBuildingWriteHook } from './buildingWrites';
+import { refetchBuildingData } from './buildings';
 import { useDetailQuery } from './detail';
 import { findListItem, usePagedQuery, type PagedQuery } from './pagination';
+import { createWriteHook } from './writes';
 
 const LIST_KEY = ['buildings', 'units'];
 
@@ -26,6 +27,6 @@ export function useUnit(id: string): UseQueryResult<Unit> {
   });
 }
 
-export const useCreateUnit = createBuildingWriteHook(createUnit);
-export const useUpdateUnit = createBuildingWriteHook(updateUnit);
-export const useDeleteUnit = createBuildingWriteHook(deleteUnit);
+export const useCreateUnit = createWriteHook(createUnit, refetchBuildingData);
+export const useUpdateUnit = createWriteHook(updateUnit, refetchBuildingData);
+export const useDeleteUnit = createWriteHook(deleteUnit, refetchBuildingData);

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { ManagedArticle } from '@/api/types';
-import { DetailScreen, ErrorState, Skeleton } from '@/components';
+import { DetailScreen, QueryContent } from '@/components';
 
 import { ArticleEditor } from './ArticleEditor';
 
@@ -24,7 +24,7 @@ export function EditorLoader<Data>({
   }
   return (
     <DetailScreen title={editorProps.title}>
-      {query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+      <QueryContent query={query}>{() => null}</QueryContent>
     </DetailScreen>
   );
 }

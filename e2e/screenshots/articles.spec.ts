@@ -83,11 +83,11 @@ const causeConflict: Step = async (page, t) => {
 
 // Articles are company-wide, so even the empty building has the seeded ones.
 const hideArticles: Step = async (page) => {
-  await page.route(`${API_URL}/articles{,/**}`, (route) =>
+  await page.route(`${API_URL}/{articles,articles/**,managed-articles*}`, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
   await page.reload();
-  await page.getByRole('searchbox').waitFor();
+  await page.getByRole('radiogroup').first().waitFor();
 };
 
 // The seeded "moving" article has a cover photo, which replaces the topic's illustration.
@@ -104,7 +104,7 @@ const openAiring = createReaderStep(
 const openMenu = createButtonStep('common.moreActions');
 
 captureScreen('articles-feed', {
-  accounts: ['resident', 'owner', 'propertyManager'],
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
   path: '/advice',
 });
 captureSteps('feed-empty', 'emptyBuildingResident', '/advice', hideArticles);
@@ -149,6 +149,7 @@ captureSteps('reader-withdrawn', 'resident', '/articles/00000000-0000-4000-8000-
 for (const status of ['draft', 'scheduled', 'published']) {
   captureSteps(`manage-${status}`, 'propertyManager', `/manage/articles?status=${status}`);
 }
+captureSteps('manage-empty', 'emptyBuildingManager', '/manage/articles', hideArticles);
 captureSteps('manage-templates', 'propertyManager', '/manage/articles/templates');
 captureSteps('editor-blank', 'propertyManager', '/manage/articles/new');
 captureEditor('text', 'draft');

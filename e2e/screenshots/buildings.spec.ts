@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import type { UnitPage } from '@/api/types';
+
 import { pressButton } from '../support/phone';
 import { chooseImportFile, IMPORT_LINES } from '../support/unitImport';
 import { captureScreen } from './captureScreen';
+import { rewriteResponse } from './rewriteResponse';
 
 /** Captures what a property manager sees after pressing the buttons of `listButtons` in order. */
 function captureManagement(
@@ -26,12 +29,31 @@ const LINDEN_COURT = /Linden Court 12.*Lindenstraße/;
 const managers = ['propertyManager' as const, 'emptyBuildingManager' as const];
 
 captureScreen('buildings-contacts', {
-  accounts: ['resident', 'emptyBuildingResident', 'emptyBuildingManager'],
+  accounts: [
+    'resident',
+    'owner',
+    'buildingManager',
+    'propertyManager',
+    'emptyBuildingResident',
+    'emptyBuildingManager',
+  ],
   path: '/contacts',
 });
 
 captureScreen('buildings-list', { accounts: [...managers, 'resident'], path: '/manage/buildings' });
 captureManagement('detail', 'buildings', () => [LINDEN_COURT]);
+captureScreen('buildings-detail-empty', {
+  accounts: ['emptyBuildingManager'],
+  path: '/manage/buildings',
+  async prepare(page, t) {
+    await rewriteResponse<UnitPage>(page, '/buildings/*/units*', (unitPage) => ({
+      ...unitPage,
+      items: [],
+    }));
+    await pressButton(page, /Birch Gardens/);
+    await page.getByText(t('buildings.units.emptyMessage')).scrollIntoViewIfNeeded();
+  },
+});
 captureManagement('detail-menu', 'buildings', (t) => [LINDEN_COURT, t('common.moreActions')]);
 captureManagement('detail-delete', 'buildings', (t) => [
   LINDEN_COURT,
@@ -39,16 +61,23 @@ captureManagement('detail-delete', 'buildings', (t) => [
   t('buildings.detail.delete'),
 ]);
 captureManagement('form-new', 'buildings/new');
-captureManagement('form-edit', 'buildings', (t) => [
-  LINDEN_COURT,
-  new RegExp(t('buildings.detail.edit')),
-  t('buildings.contacts.add'),
-  t('common.cancel'),
-]);
+captureScreen('buildings-form-edit', {
+  accounts: ['propertyManager'],
+  path: '/contacts',
+  async prepare(page, t) {
+    await pressButton(page, t('common.edit'));
+    await page.getByRole('button', { name: t('buildings.contacts.add') }).scrollIntoViewIfNeeded();
+  },
+});
 captureManagement('form-contact', 'buildings/new', (t) => [t('buildings.contacts.add')]);
 captureManagement('form-time-zone', 'buildings/new', () => [/Europe.Berlin/]);
 
 captureManagement('unit', 'buildings', () => [LINDEN_COURT, /1st floor left/]);
+captureManagement('unit-menu', 'buildings', (t) => [
+  LINDEN_COURT,
+  /4th floor right/,
+  t('common.moreActions'),
+]);
 captureManagement('unit-new', 'buildings', (t) => [LINDEN_COURT, t('buildings.units.add')]);
 
 captureManagement('import', 'buildings/import');
@@ -113,7 +142,7 @@ for (const [name, query, json] of [
   });
 }
 
-captureManagement('members', 'members');
+captureScreen('buildings-members', { accounts: managers, path: '/manage/members' });
 captureManagement('members-building', 'members', () => [LINDEN_COURT]);
 captureManagement('member', 'members', () => [/David Novák/]);
 captureManagement('member-move-out', 'members', (t) => [

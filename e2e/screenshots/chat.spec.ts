@@ -21,12 +21,12 @@ async function startChat(page: Page, t: TFunction, name: string) {
 }
 
 captureScreen('chat-list', {
-  accounts: ['resident', 'buildingManager', 'emptyBuildingResident'],
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
   path,
 });
 
 captureScreen('chat-new', {
-  accounts: ['resident', 'emptyBuildingResident'],
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
   path: '/conversations/new',
 });
 

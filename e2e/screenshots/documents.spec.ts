@@ -29,6 +29,7 @@ function openDetails(page: Page, t: TFunction): Promise<void> {
 captureScreen('documents-overview', {
   accounts: [
     'resident',
+    'owner',
     'buildingManager',
     'propertyManager',
     'emptyBuildingResident',
@@ -47,11 +48,21 @@ captureScreen('documents-offline', {
 });
 
 captureScreen('documents-folder', {
-  accounts: ['resident', 'propertyManager', 'emptyBuildingResident'],
+  accounts: [
+    'resident',
+    'owner',
+    'buildingManager',
+    'propertyManager',
+    'emptyBuildingResident',
+    'emptyBuildingManager',
+  ],
   path: '/documents/folders/operating_costs',
 });
 
-captureScreen('documents-search', { accounts: ['owner'], path: '/documents/search' });
+captureScreen('documents-search', {
+  accounts: ['owner', 'emptyBuildingResident'],
+  path: '/documents/search',
+});
 
 captureScreen('documents-detail', {
   accounts: ['resident', 'propertyManager'],

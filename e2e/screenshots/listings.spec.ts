@@ -23,7 +23,10 @@ async function openMenu(page: Page, t: TFunction): Promise<void> {
   await pressButton(page, t('common.moreActions'));
 }
 
-captureScreen('listings-list', { accounts: ['resident', 'emptyBuildingResident'], path });
+captureScreen('listings-list', {
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
+  path,
+});
 
 captureScreen('listings-mine', {
   accounts: ['resident'],
@@ -49,7 +52,10 @@ captureScreen('listings-subscriptions', {
   },
 });
 
-captureScreen('listings-new', { accounts: ['resident'], path: '/listings/new' });
+captureScreen('listings-new', {
+  accounts: ['resident', 'emptyBuildingManager'],
+  path: '/listings/new',
+});
 
 captureScreen('listings-new-invalid', {
   accounts: ['resident'],
@@ -58,7 +64,7 @@ captureScreen('listings-new-invalid', {
 });
 
 captureScreen('listings-detail', {
-  accounts: ['resident'],
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
   path,
   prepare: (page) => pressButton(page, /Garage space/),
 });

@@ -19,6 +19,10 @@ import { ManagementGuard } from './ManagementGuard';
 import { UnitCard } from './units/UnitCard';
 import { UnitDialog } from './units/UnitDialog';
 
+function openImport(): void {
+  router.push('/manage/buildings/import');
+}
+
 function BuildingDetail({ building }: { building: MemberBuilding }): ReactElement {
   const { t } = useTranslation();
   const { id, name, street } = building;
@@ -68,6 +72,7 @@ function BuildingDetail({ building }: { building: MemberBuilding }): ReactElemen
           icon: 'home',
           title: t('buildings.units.emptyTitle'),
           message: t('buildings.units.emptyMessage'),
+          action: { label: t('buildings.list.import'), onPress: openImport },
         }}
         floatingAction={{ label: t('buildings.units.add'), onPress: () => setOverlay('newUnit') }}
       >
@@ -88,7 +93,7 @@ function BuildingDetail({ building }: { building: MemberBuilding }): ReactElemen
           {
             icon: 'cloud-upload',
             label: t('buildings.list.import'),
-            onPress: () => router.push('/manage/buildings/import'),
+            onPress: openImport,
           },
           {
             icon: 'trash',

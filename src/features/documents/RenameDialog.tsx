@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
 import type { Document } from '@/api/types';
-import { Dialog, ErrorBanner, FormTextField } from '@/components';
+import { FormDialog, FormTextField } from '@/components';
 import { useUpdateDocument } from '@/hooks/queries/documents';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -27,18 +27,17 @@ export function RenameDialog({
     resolver: zodResolver(renameSchema),
     defaultValues: { title: document.title },
   });
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+  const submission = useSubmit(form, async (values) => {
     await updateDocument(document.id, values);
     onClose();
     showToast(t('documents.manage.renamed'));
   });
   return (
-    <Dialog
+    <FormDialog
       icon="pencil"
       title={t('documents.manage.rename')}
       confirmLabel={t('common.save')}
-      loading={isSubmitting}
-      onConfirm={submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -47,9 +46,8 @@ export function RenameDialog({
         label={t('documents.documentTitle')}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <ErrorBanner error={error} />
-    </Dialog>
+    </FormDialog>
   );
 }

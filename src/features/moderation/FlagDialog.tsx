@@ -9,7 +9,7 @@ import { limits } from '@/api/generated/limits';
 import { flagReasonValues } from '@/api/generated/schema';
 import { createFlag } from '@/api/services/flags';
 import type { FlagTargetType } from '@/api/types';
-import { ChipGroup, Dialog, ErrorBanner, Field, FormTextField } from '@/components';
+import { ChipGroup, Field, FormDialog, FormTextField } from '@/components';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema } from '@/utils/validation';
@@ -39,14 +39,13 @@ export function FlagDialog({ targetType, targetId, onClose }: FlagDialogProps): 
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="flag"
       tone="warning"
       title={t(`moderation.flagDialog.${targetType}.title`)}
       message={t(`moderation.flagDialog.${targetType}.message`)}
       confirmLabel={t('moderation.sendFlag')}
-      loading={submission.isSubmitting}
-      onConfirm={submission.submit}
+      submission={submission}
       onCancel={onClose}
     >
       <Field label={t('moderation.reason')} error={fieldState.error?.message}>
@@ -62,7 +61,6 @@ export function FlagDialog({ targetType, targetId, onClose }: FlagDialogProps): 
         />
       </Field>
       <FormTextField control={form.control} name="note" label={t('moderation.note')} multiline />
-      <ErrorBanner error={submission.error} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
-import { Dialog, ErrorBanner, FormTextField } from '@/components';
+import { FormDialog, FormTextField } from '@/components';
 import { useRemoveListing } from '@/hooks/queries/listings';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -30,14 +30,13 @@ export function RemoveListingDialog({
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="ban"
       tone="danger"
       title={t('moderation.removeListing.title')}
       message={t('moderation.removeListing.message')}
       confirmLabel={t('moderation.removeListing.confirm')}
-      loading={submission.isSubmitting}
-      onConfirm={submission.submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -47,7 +46,6 @@ export function RemoveListingDialog({
         hint={t('moderation.removeListing.reasonHint')}
         multiline
       />
-      <ErrorBanner error={submission.error} />
-    </Dialog>
+    </FormDialog>
   );
 }

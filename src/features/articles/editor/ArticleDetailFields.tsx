@@ -2,14 +2,15 @@ import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   articleAudienceValues,
   articleTopicValues,
   reportCategoryValues,
 } from '@/api/generated/schema';
-import { Chip, ChipGroup, Field, PhotoField, Row, SegmentedControl } from '@/components';
+import { Chip, ChipGroup, Field, PhotoField, SegmentedControl } from '@/components';
+import { spacing } from '@/theme';
 
 import type { ArticleValues } from './articleForm';
 
@@ -60,7 +61,7 @@ export function ArticleDetailFields({
         onChange={covers.onChange}
       />
       <Field label={t('articles.editor.categories')} hint={t('articles.editor.categoriesHint')}>
-        <Row wrap role="group" aria-label={t('articles.editor.categories')} style={styles.chips}>
+        <View role="group" aria-label={t('articles.editor.categories')} style={styles.chips}>
           {reportCategoryValues.map((category) => (
             <Chip
               key={category}
@@ -70,10 +71,12 @@ export function ArticleDetailFields({
               onPress={() => categories.onChange(xor(categories.value, [category]))}
             />
           ))}
-        </Row>
+        </View>
       </Field>
     </>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

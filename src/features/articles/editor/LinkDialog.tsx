@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Dialog, FormTextField } from '@/components';
+import { FormDialog, FormTextField } from '@/components';
+import { useSubmit } from '@/hooks/useSubmit';
 
 import { toLinkUrl } from './formatting';
 
@@ -18,14 +19,14 @@ type LinkDialogProps = {
 
 export function LinkDialog({ initialLabel, onInsert, onClose }: LinkDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm({
+  const form = useForm({
     defaultValues: { label: initialLabel, address: '' },
     resolver: zodResolver(linkSchema),
   });
-  const submit = handleSubmit(({ label, address }) => {
+  const submission = useSubmit(form, ({ label, address }) => {
     const url = toLinkUrl(address);
     if (url === null) {
-      setError('address', { message: 'article_link_invalid' });
+      form.setError('address', { message: 'article_link_invalid' });
       return;
     }
     onClose();
@@ -33,28 +34,31 @@ export function LinkDialog({ initialLabel, onInsert, onClose }: LinkDialogProps)
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="link"
       title={t('articles.link.title')}
       confirmLabel={t('articles.link.insert')}
-      onConfirm={submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="address"
         label={t('articles.link.address')}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('label')}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="label"
         label={t('articles.link.label')}
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.submit}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { localeValues } from '@/api/generated/schema';
 import type { Locale, QueryParams } from '@/api/types';
-import { AppText, Button, Sheet } from '@/components';
+import { AppText, Button, Column, Sheet } from '@/components';
 import { useShareGeneratedFile } from '@/hooks/queries/cachedFiles';
 import { useMemberBuilding } from '@/hooks/useMemberBuildings';
 
@@ -27,7 +27,7 @@ export function LetterButtons({ buildingId, ...filters }: LetterSelection): Reac
   }
 
   return (
-    <>
+    <Column gap="md">
       <AppText color="secondary">{t('buildings.letters.hint')}</AppText>
       {localeValues.map((locale) => (
         <Button
@@ -40,7 +40,7 @@ export function LetterButtons({ buildingId, ...filters }: LetterSelection): Reac
           onPress={() => shareLetters(locale)}
         />
       ))}
-    </>
+    </Column>
   );
 }
 

@@ -5,13 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { localeValues } from '@/api/generated/schema';
-import {
-  Dialog,
-  EMAIL_INPUT_PROPS,
-  ErrorBanner,
-  FormTextField,
-  SegmentedControl,
-} from '@/components';
+import { EMAIL_INPUT_PROPS, FormDialog, FormTextField, SegmentedControl } from '@/components';
 import { useMailInvitation } from '@/hooks/queries/invitations';
 import { showToast } from '@/hooks/toast';
 import { useLocale } from '@/hooks/useLocale';
@@ -44,12 +38,11 @@ export function MailDialog({
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="mail"
       title={t('buildings.mail.title')}
       confirmLabel={t('common.send')}
-      loading={submission.isSubmitting}
-      onConfirm={submission.submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -74,7 +67,6 @@ export function MailDialog({
           />
         )}
       />
-      <ErrorBanner error={submission.error} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -125,3 +125,12 @@ it('creates codes for all units and downloads their letters', async () => {
     expect.objectContaining({ url: expect.stringContaining('batchId=batch-1&locale=de') }),
   );
 });
+
+it('says that a building without units gets no codes', async () => {
+  const { api } = await renderForm({ scope: 'building' });
+  api.addStubs({ [BATCH_ROUTE]: { id: 'batch-1', createdCount: 0, skippedCount: 0 } });
+
+  await pressControl('Create codes');
+
+  expect(screen.getByText(/This building has no units yet/)).toBeVisible();
+});

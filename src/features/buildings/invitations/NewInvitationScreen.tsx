@@ -72,7 +72,11 @@ function IssuedBatch({
     <>
       <ResultCard
         headline={t('buildings.invitations.createdCount', { count: batch.createdCount })}
-        detail={t('buildings.invitations.skippedCount', { count: batch.skippedCount })}
+        detail={
+          batch.createdCount + batch.skippedCount === 0
+            ? t('buildings.invitations.noUnits')
+            : t('buildings.invitations.skippedCount', { count: batch.skippedCount })
+        }
       />
       {batch.createdCount > 0 && (
         <Card>

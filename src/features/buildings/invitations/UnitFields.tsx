@@ -59,21 +59,17 @@ export function UnitFields({ buildingId, control }: UnitFieldsProps): ReactEleme
               onChange={() => newOccupancy.onChange(true)}
             />
           </Column>
-          {newOccupancy.value === true && occupancy.members.length > 0 && (
-            <>
-              <Banner
-                icon="information-circle"
-                tone="warning"
-                message={t('buildings.choice.moveOutFirst', { names })}
-              />
-              <MoveOutButton
-                occupancyId={occupancy.id}
-                role={occupancy.role}
-                unitLabel={unit.label}
-              />
-            </>
-          )}
         </Field>
+      )}
+      {unit && occupancy && occupancy.members.length > 0 && newOccupancy.value === true && (
+        <Column gap="md">
+          <Banner
+            icon="information-circle"
+            tone="warning"
+            message={t('buildings.choice.moveOutFirst', { names })}
+          />
+          <MoveOutButton occupancyId={occupancy.id} role={occupancy.role} unitLabel={unit.label} />
+        </Column>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
 import type { Unit } from '@/api/types';
-import { Dialog, ErrorBanner, FormTextField } from '@/components';
+import { FormDialog, FormTextField } from '@/components';
 import { useCreateUnit, useUpdateUnit } from '@/hooks/queries/units';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -34,12 +34,11 @@ export function UnitDialog({ buildingId, unit, onClose }: UnitDialogProps): Reac
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="home"
       title={t(unit ? 'buildings.units.rename' : 'buildings.units.newTitle')}
       confirmLabel={t('common.save')}
-      loading={submission.isSubmitting}
-      onConfirm={submission.submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -51,7 +50,6 @@ export function UnitDialog({ buildingId, unit, onClose }: UnitDialogProps): Reac
         enterKeyHint="done"
         onSubmitEditing={submission.submit}
       />
-      <ErrorBanner error={submission.error} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -9,6 +9,7 @@ import { TokenStore } from '@/api/tokenStore';
 import type { Runtime } from '@/context/runtime';
 import { handleExpiredSession } from '@/context/session';
 import { createChatSenders } from '@/features/chat/outboxSenders';
+import { createNoticeSenders } from '@/features/notices/outboxSenders';
 import { createReportSenders } from '@/features/reports/outboxSenders';
 import { GuardedStorage } from '@/redux/guardedStorage';
 import { OutboxWorker } from '@/redux/outboxWorker';
@@ -27,7 +28,11 @@ export async function createRuntime(adapters: Adapters, apiUrl: string): Promise
   const socket = new SocketClient();
   const outboxWorker = new OutboxWorker({
     store,
-    senders: { ...createReportSenders(queryClient), ...createChatSenders(queryClient, socket) },
+    senders: {
+      ...createNoticeSenders(queryClient),
+      ...createReportSenders(queryClient),
+      ...createChatSenders(queryClient, socket),
+    },
     uploadPhoto: async (photo): Promise<string> =>
       (await uploadMedia(fileStorage, photo, 'photo')).key,
     deleteFile: fileStorage.deleteFile,

@@ -14,9 +14,11 @@ export function useSignOut(): () => Promise<void> {
   const requestConfirmation = useConfirm();
 
   return async () => {
-    const count = runtime.store
-      .getState()
-      .outbox.entries.filter((entry) => entry.userId === userId).length;
+    const { entries } = runtime.store.getState().outbox;
+    // A read marker holds nothing that the user wrote.
+    const count = entries.filter(
+      (entry) => entry.userId === userId && entry.kind !== 'markNoticeRead',
+    ).length;
     const isConfirmed = await requestConfirmation({
       icon: 'log-out',
       tone: count > 0 ? 'danger' : 'primary',

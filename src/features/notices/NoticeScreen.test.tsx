@@ -11,7 +11,7 @@ import {
   createReach,
 } from '@test/fixtures/notices';
 import { createPage, createUser } from '@test/fixtures/users';
-import { advanceTime, pressControl, renderScreen } from '@test/renderScreen';
+import { advanceTime, closeApp, pressControl, renderScreen } from '@test/renderScreen';
 
 import { HomeScreen } from './HomeScreen';
 import { NoticeScreen } from './NoticeScreen';
@@ -130,6 +130,29 @@ describe('opened from the board', () => {
     await advanceTime();
 
     expect(api.listRequests(READ_ROUTE)).toHaveLength(1);
+  });
+
+  it('sends the read marker of an offline visit after a restart', async () => {
+    const { api, adapters } = await renderBoard({});
+    api.isOffline = true;
+    await setOpenNoticeId('notice-1');
+    await closeApp();
+
+    const restarted = await renderScreen(HomeScreen, {
+      adapters,
+      user: null,
+      stubs: { [READ_ROUTE]: null },
+    });
+
+    expect(restarted.api.listRequests(READ_ROUTE)).toHaveLength(1);
+  });
+
+  it('keeps no refused read marker in the outbox', async () => {
+    const { runtime } = await renderBoard({ [READ_ROUTE]: createProblem(404, 'not_found') });
+
+    await setOpenNoticeId('notice-1');
+
+    expect(runtime.store.getState().outbox.entries).toEqual([]);
   });
 
   it('replaces the cached copy of a deleted notice with an explanation', async () => {

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MediaFile, Notice } from '@/api/types';
 import { Banner, DetailScreen, FileRow, OfflineBanner, QueryContent } from '@/components';
 import { useCachedFile } from '@/hooks/queries/cachedFiles';
-import { useMarkNoticeRead, useNotice } from '@/hooks/queries/notices';
+import { useNotice } from '@/hooks/queries/notices';
 import { useMarkTargetRead } from '@/hooks/queries/notifications';
 import { useMemberBuilding, type MemberBuilding } from '@/hooks/useMemberBuildings';
 import { formatDateTime } from '@/i18n/formatters';
@@ -15,6 +15,7 @@ import { splitAttachments } from './attachments';
 import { NoticeContentCard } from './NoticeContentCard';
 import { NoticeMenu } from './NoticeMenu';
 import { ReachCard } from './ReachCard';
+import { useMarkNoticeRead } from './useMarkNoticeRead';
 
 function AttachmentRow({ file }: { file: MediaFile }): ReactElement {
   return <FileRow file={file} cachedFile={useCachedFile(file)} />;
@@ -28,13 +29,7 @@ function NoticeDetails({
   building: MemberBuilding;
 }): ReactElement {
   const { t } = useTranslation();
-  const markNoticeRead = useMarkNoticeRead();
-  const markRead = useEffectEvent(() => markNoticeRead(notice));
-  useEffect(() => {
-    if (!notice.read) {
-      markRead();
-    }
-  }, [notice.id, notice.read]);
+  useMarkNoticeRead(notice);
 
   return (
     <>

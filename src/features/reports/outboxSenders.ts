@@ -5,7 +5,9 @@ import { changeReportStatus, createReport, createReportComment } from '@/api/ser
 import { cacheComment, cacheNewReport, cacheReport, refetchReports } from '@/hooks/queries/reports';
 import type { OutboxSenders } from '@/redux/outboxWorker';
 
-export function createReportSenders(queryClient: QueryClient): Omit<OutboxSenders, 'sendMessage'> {
+export function createReportSenders(
+  queryClient: QueryClient,
+): Pick<OutboxSenders, 'createReport' | 'createReportComment' | 'changeReportStatus'> {
   return {
     createReport: async (request) => cacheNewReport(queryClient, await createReport(request)),
 

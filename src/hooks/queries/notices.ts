@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { RETRY_WHEN_ONLINE } from '@/api/queryClient';
 import {
   createNotice,
   deleteNotice,
@@ -10,7 +9,6 @@ import {
   getNoticeReach,
   listAppointments,
   listNotices,
-  markNoticeRead,
   remindUnreadMembers,
   updateNotice,
 } from '@/api/services/notices';
@@ -78,34 +76,25 @@ export function useNoticeReach(id: string): UseQueryResult<NoticeReach> {
   });
 }
 
-/** Returns a function that marks a notice read at once, and undoes that if the server refuses. */
-export function useMarkNoticeRead(): (notice: Notice) => void {
-  const queryClient = useQueryClient();
+export function refetchNotices(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: noticeKeys.all });
+}
 
-  function setReadState({ id, buildingId, scheduled }: Notice, read: boolean): void {
-    updateListItem<Notice>(queryClient, noticeKeys.lists, id, { read });
-    if (!scheduled) {
-      queryClient.setQueryData<BoardSummary>(
-        [...noticeKeys.summaries, buildingId],
-        (summary) =>
-          summary && {
-            ...summary,
-            unreadCount: Math.max(summary.unreadCount + (read ? -1 : 1), 0),
-          },
-      );
-    }
+export function markCachedNoticeRead(
+  queryClient: QueryClient,
+  { id, buildingId, scheduled }: Notice,
+): void {
+  updateListItem<Notice>(queryClient, noticeKeys.lists, id, { read: true });
+  if (!scheduled) {
+    queryClient.setQueryData<BoardSummary>(
+      [...noticeKeys.summaries, buildingId],
+      (summary) => summary && { ...summary, unreadCount: Math.max(summary.unreadCount - 1, 0) },
+    );
   }
-
-  return useMutation({
-    ...RETRY_WHEN_ONLINE,
-    mutationFn: (notice: Notice) => markNoticeRead(notice.id),
-    onMutate: (notice) => setReadState(notice, true),
-    onError: (_error, notice) => setReadState(notice, false),
-  }).mutate;
 }
 
 function storeNotice(queryClient: QueryClient, notice: Notice): void {
-  void queryClient.invalidateQueries({ queryKey: noticeKeys.all });
+  void refetchNotices(queryClient);
   queryClient.setQueriesData({ queryKey: [...noticeKeys.details, notice.id] }, notice);
 }
 
@@ -129,7 +118,7 @@ export function useDeleteNotice(id: string): UseMutationResult<void, Error, void
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteNotice(id),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: noticeKeys.all }),
+    onSuccess: () => void refetchNotices(queryClient),
   });
 }
 

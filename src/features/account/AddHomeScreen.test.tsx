@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 
 import type { InvitationPreview } from '@/api/types';
 import { createConnectionError, createFieldProblem, type Stubs } from '@test/FakeApi';

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 
 import type { Building, Membership } from '@/api/types';
 import { BUILDING_ID, createMembership, createUser } from '@test/fixtures/users';

@@ -12,8 +12,7 @@ import {
   Badge,
   Card,
   Column,
-  Dialog,
-  ErrorBanner,
+  FormDialog,
   FormTextField,
   IconButton,
   Row,
@@ -35,19 +34,18 @@ function NameDialog({ onClose }: { onClose(): void }): ReactElement {
   const { displayName } = useCurrentUser();
   const storeUser = useStoreUser();
   const form = useForm({ resolver: zodResolver(nameSchema), defaultValues: { displayName } });
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+  const submission = useSubmit(form, async (values) => {
     storeUser(await updateProfile(values));
     onClose();
     showToast(t('account.nameChanged'));
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="person"
       title={t('account.changeName')}
       confirmLabel={t('common.save')}
-      loading={isSubmitting}
-      onConfirm={submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -59,10 +57,9 @@ function NameDialog({ onClose }: { onClose(): void }): ReactElement {
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      {!form.formState.errors.displayName && <ErrorBanner error={error} />}
-    </Dialog>
+    </FormDialog>
   );
 }
 

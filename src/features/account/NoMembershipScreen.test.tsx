@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 
 import { createUser } from '@test/fixtures/users';
 import { pressControl, renderScreen } from '@test/renderScreen';

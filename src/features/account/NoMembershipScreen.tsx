@@ -4,30 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Button, Card, Column, ListRow, Logo, StreetIllustration } from '@/components';
+import { AppText, Button, Card, Column, ListRow } from '@/components';
+import { BrandHeader } from '@/features/auth/BrandHeader';
 import { useSignOut } from '@/features/auth/useSignOut';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { brandColors, createStyles, radius, sizes, spacing } from '@/theme';
-
-const STREET_HEIGHT = 150;
+import { createStyles, sizes, spacing } from '@/theme';
 
 export function NoMembershipScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { email } = useCurrentUser();
   const confirmSignOut = useSignOut();
-  const headerInset = { paddingTop: insets.top + spacing.lg };
-  const safeArea = { paddingBottom: insets.bottom + spacing.xxl };
+  const safeArea = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
-      <Column align="center" justify="center" style={[styles.header, headerInset]}>
-        <StreetIllustration streetHeight={STREET_HEIGHT} />
-        <Column>
-          <Logo size={64} />
-        </Column>
-      </Column>
+      <BrandHeader />
       <Column gap="lg" style={[styles.content, safeArea]}>
         <Column gap="xs">
           <AppText role="heading" variant="headline" align="center">
@@ -63,13 +55,5 @@ export function NoMembershipScreen(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flexGrow: 1, backgroundColor: colors.page },
-  header: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    paddingBottom: STREET_HEIGHT + spacing.lg,
-    borderBottomLeftRadius: radius.header,
-    borderBottomRightRadius: radius.header,
-    backgroundColor: brandColors.navy,
-  },
   content: { paddingHorizontal: sizes.gutter, paddingTop: spacing.xxl },
 }));

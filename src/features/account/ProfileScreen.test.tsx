@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { screen } from 'expo-router/testing-library';
 
 import type { UpdateProfileRequest, User } from '@/api/types';
 import type { RecordedRequest } from '@test/FakeApi';

@@ -28,9 +28,12 @@ export function CodeInput<Values extends FieldValues>({
   onSubmit,
 }: CodeInputProps<Values>): ReactElement {
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(field.value.length, CODE_LENGTH - 1) : -1;
+  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
 
   return (
     <Column gap="sm">
@@ -47,15 +50,16 @@ export function CodeInput<Values extends FieldValues>({
               ]}
             >
               <AppText variant="titleLarge" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {field.value[index]}
+                {value[index]}
               </AppText>
             </View>
           ))}
         </View>
         <TextInput
+          ref={ref}
           aria-label={label}
-          value={field.value}
-          onChangeText={(text) => field.onChange(normalizeCode(text))}
+          value={value}
+          onChangeText={(text) => onChange(normalizeCode(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={onSubmit}

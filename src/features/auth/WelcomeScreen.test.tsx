@@ -20,6 +20,14 @@ it('opens Create account with the normalized code', async () => {
   expect(screen).toHavePathnameWithParams('/create-account?code=K7MQ4TWX');
 });
 
+it('reads the digits 0 and 1 as the letters O and I', async () => {
+  await renderWelcome();
+
+  await fillField('Invitation code', 'X1TV-0F55');
+
+  expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue('XITVOF55');
+});
+
 it('rejects an incomplete code without a request', async () => {
   const { api } = await renderWelcome();
 

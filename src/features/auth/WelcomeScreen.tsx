@@ -3,50 +3,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Button, Column, ErrorBanner, Logo, Row, StreetIllustration } from '@/components';
+import { AppText, Button, Column, ErrorBanner, Row } from '@/components';
 import { useCheckInvitation } from '@/hooks/queries/auth';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useAppSelector } from '@/redux/store';
-import { brandColors, createStyles, radius, sizes, spacing } from '@/theme';
+import { createStyles, sizes, spacing } from '@/theme';
 
+import { BrandHeader } from './BrandHeader';
 import { CodeInput } from './CodeInput';
 import { codeFormSchema, normalizeCode, type CodeForm } from './invitationCode';
 import { ScanCodeButton } from './ScanCodeButton';
-
-const REGULAR_HEADER = { streetHeightRatio: 0.21, logoSize: 64, verticalPadding: spacing.xxl };
-/** Keeps the sign-in link visible without scrolling in a window below SHORT_WINDOW_HEIGHT. */
-const COMPACT_HEADER = { streetHeightRatio: 0.15, logoSize: 48, verticalPadding: spacing.md };
-const SHORT_WINDOW_HEIGHT = 780;
-
-function WelcomeHeader(): ReactElement {
-  const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const { streetHeightRatio, logoSize, verticalPadding } =
-    height < SHORT_WINDOW_HEIGHT ? COMPACT_HEADER : REGULAR_HEADER;
-  const streetHeight = Math.round(height * streetHeightRatio);
-  const padding = {
-    paddingTop: useSafeAreaInsets().top + verticalPadding,
-    paddingBottom: streetHeight + verticalPadding,
-  };
-  return (
-    <Column align="center" justify="center" style={[useStyles().header, padding]}>
-      <StreetIllustration streetHeight={streetHeight} />
-      <Column align="center">
-        <Logo size={logoSize} />
-        <AppText variant="display" color="onHeader">
-          Foyer
-        </AppText>
-        <AppText color="onHeader" align="center">
-          {t('auth.tagline')}
-        </AppText>
-      </Column>
-    </Column>
-  );
-}
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -78,7 +47,7 @@ export function WelcomeScreen(): ReactElement {
       bounces={false}
       contentContainerStyle={styles.screen}
     >
-      <WelcomeHeader />
+      <BrandHeader />
       <Column gap="lg" style={[styles.form, safeArea]}>
         <Column>
           <AppText role="heading" variant="headline" align="center">
@@ -120,13 +89,5 @@ export function WelcomeScreen(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flexGrow: 1, backgroundColor: colors.page },
-  header: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    paddingHorizontal: sizes.gutter,
-    borderBottomLeftRadius: radius.header,
-    borderBottomRightRadius: radius.header,
-    backgroundColor: brandColors.navy,
-  },
   form: { paddingHorizontal: sizes.gutter, paddingTop: spacing.xxl },
 }));

@@ -6,12 +6,17 @@ export const codeFormSchema = z.object({ code: z.string().length(CODE_LENGTH, 'c
 
 export type CodeForm = z.infer<typeof codeFormSchema>;
 
-/** Accepts a code in any letter case, with spaces or hyphens, or an invitation link. */
+/**
+ * Accepts a code in any letter case, with spaces or hyphens, or an invitation link. No code has the
+ * digits 0 and 1, so they are read as the letters that they resemble.
+ */
 export function normalizeCode(input: string): string {
   return input
     .replace(/^[^]*\/join\//, '')
     .toUpperCase()
-    .replace(/[^A-Z0-9]/g, '')
+    .replace(/0/g, 'O')
+    .replace(/1/g, 'I')
+    .replace(/[^A-Z2-9]/g, '')
     .slice(0, CODE_LENGTH);
 }
 

@@ -13,8 +13,7 @@ import {
   Card,
   Column,
   DetailScreen,
-  Dialog,
-  ErrorBanner,
+  FormDialog,
   FormTextField,
 } from '@/components';
 import { useRuntime } from '@/context/runtime';
@@ -43,21 +42,20 @@ function PasswordDialog({ onCancel }: { onCancel(): void }): ReactElement {
   const runtime = useRuntime();
   const user = useCurrentUser();
   const form = useForm({ resolver: zodResolver(deletionSchema), defaultValues: { password: '' } });
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+  const submission = useSubmit(form, async (values) => {
     await requestDeletion(values);
     await signOut(runtime, user.id);
     showToast(t('privacy.deletion.done'), { detail: t('privacy.deletion.doneDetail') });
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="trash"
       tone="danger"
       title={t('privacy.deletion.question')}
       message={t('privacy.deletion.passwordPrompt', { email: user.email })}
       confirmLabel={t('common.delete')}
-      loading={isSubmitting}
-      onConfirm={submit}
+      submission={submission}
       onCancel={onCancel}
     >
       <FormTextField
@@ -69,8 +67,7 @@ function PasswordDialog({ onCancel }: { onCancel(): void }): ReactElement {
         autoComplete="current-password"
         enterKeyHint="done"
       />
-      {!form.formState.errors.password && <ErrorBanner error={error} />}
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -14,7 +14,10 @@ function scrollToHeading(page: Page, name: string) {
     .evaluate((heading) => heading.scrollIntoView());
 }
 
-captureScreen('account-profile', { accounts: ['resident', 'propertyManager'], path: '/account' });
+captureScreen('account-profile', {
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
+  path: '/account',
+});
 captureScreen('account-password', { accounts: ['resident'], path: '/account/password' });
 captureScreen('account-email', { accounts: ['resident'], path: '/account/email' });
 captureScreen('account-confirm-email', { accounts: ['resident'], path: '/account/confirm-email' });

@@ -21,10 +21,18 @@ captureScreen('notices-home', {
     'resident',
     'owner',
     'buildingManager',
+    'propertyManager',
     'emptyBuildingResident',
     'emptyBuildingManager',
   ],
   path: '/',
+});
+
+captureScreen('notices-board', {
+  accounts: ['owner', 'propertyManager'],
+  path: '/',
+  prepare: (page) =>
+    page.getByRole('button', { name: /Water shut off/ }).evaluate((card) => card.scrollIntoView()),
 });
 
 captureScreen('notices-search', {
@@ -37,7 +45,7 @@ captureScreen('notices-search', {
 });
 
 captureScreen('notices-detail', {
-  accounts: ['resident', 'buildingManager'],
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
   path: '/',
   prepare: (page) => openNotice(page),
 });
@@ -87,7 +95,7 @@ captureScreen('notices-cancel', {
 });
 
 captureScreen('notices-edit', {
-  accounts: ['buildingManager'],
+  accounts: ['buildingManager', 'propertyManager'],
   path: '/',
   async prepare(page, t) {
     await openMenu(page, t);
@@ -95,7 +103,10 @@ captureScreen('notices-edit', {
   },
 });
 
-captureScreen('notices-new', { accounts: ['propertyManager'], path: '/notices/new' });
+captureScreen('notices-new', {
+  accounts: ['buildingManager', 'propertyManager', 'emptyBuildingManager'],
+  path: '/notices/new',
+});
 
 captureScreen('notices-new-schedule', {
   accounts: ['propertyManager'],
@@ -113,6 +124,13 @@ captureScreen('notices-new-buildings', {
 });
 
 captureScreen('notices-appointments', {
-  accounts: ['owner', 'emptyBuildingManager'],
+  accounts: [
+    'resident',
+    'owner',
+    'buildingManager',
+    'propertyManager',
+    'emptyBuildingResident',
+    'emptyBuildingManager',
+  ],
   path: '/appointments',
 });

@@ -11,7 +11,14 @@ async function setPushPermission(page: Page, permission: string): Promise<void> 
 }
 
 captureScreen('notifications-inbox', {
-  accounts: ['resident', 'propertyManager', 'emptyBuildingResident'],
+  accounts: [
+    'resident',
+    'owner',
+    'buildingManager',
+    'propertyManager',
+    'emptyBuildingResident',
+    'emptyBuildingManager',
+  ],
   path: '/notifications',
 });
 
@@ -21,7 +28,10 @@ captureScreen('notifications-unread', {
   prepare: (page, t) => page.getByRole('radio', { name: t('common.unread') }).click(),
 });
 
-captureScreen('notifications-settings', { accounts: ['resident'], path: '/account/notifications' });
+captureScreen('notifications-settings', {
+  accounts: ['resident', 'propertyManager'],
+  path: '/account/notifications',
+});
 
 captureScreen('notifications-settings-denied', {
   accounts: ['buildingManager'],

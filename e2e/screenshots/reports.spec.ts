@@ -53,6 +53,7 @@ async function fillUrgentReport(page: Page, t: TFunction) {
 captureScreen('reports-list', {
   accounts: [
     'resident',
+    'owner',
     'buildingManager',
     'propertyManager',
     'emptyBuildingResident',
@@ -62,7 +63,7 @@ captureScreen('reports-list', {
 });
 
 captureScreen('reports-new', {
-  accounts: ['resident', 'buildingManager'],
+  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
   path: '/reports/new',
   prepare: (page, t) => page.getByRole('radio', { name: t('reports.categories.water') }).click(),
 });
@@ -85,7 +86,7 @@ captureForm('refused', async (page, t) => {
   await pressButton(page, t('reports.form.submit'));
 });
 
-captureReport('detail', ['resident', 'buildingManager'], LEAK);
+captureReport('detail', ['resident', 'buildingManager', 'propertyManager'], LEAK);
 captureReport('comments', ['resident', 'buildingManager'], LEAK, (page) =>
   scrollToTop(getVisibleText(page, /small valve/)),
 );

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProblem } from '@test/FakeApi';
+import { createBuilding } from '@test/fixtures/buildings';
 import { createDocument, createOverview } from '@test/fixtures/documents';
 import { createAppointment, createNotice } from '@test/fixtures/notices';
-import { createPage, createUser } from '@test/fixtures/users';
+import { createSharedReport } from '@test/fixtures/reports';
+import { BUILDING_ID, createPage, createUser } from '@test/fixtures/users';
 import {
   advanceTime,
   closeApp,
@@ -98,6 +100,33 @@ it('replaces the empty state with a notice that the socket announces', async () 
   await emitSocketEvent('changed', { resources: ['notices'] });
 
   expect(screen.getByText('Water shut off')).toBeVisible();
+});
+
+it('shows no empty state below a shared report', async () => {
+  await renderScreen(HomeScreen, {
+    stubs: {
+      'GET /notices': createPage([]),
+      'GET /shared-reports': createPage([createSharedReport()]),
+    },
+  });
+
+  expect(screen.getByText('Elevator, stairwell A')).toBeVisible();
+  expect(screen.queryByText('No notices yet')).toBeNull();
+});
+
+it('leads a property manager to the set-up of a building that nobody has joined', async () => {
+  const stats = { unitCount: 0, joinedUnitCount: 0, openReportCount: 0, unusedCodeCount: 0 };
+  await renderScreen(HomeScreen, {
+    user: createUser('property_manager'),
+    stubs: {
+      'GET /notices': createPage([]),
+      [`GET /buildings/${BUILDING_ID}`]: createBuilding({ stats }),
+    },
+  });
+
+  await pressControl('Set up the building');
+
+  expect(screen).toHavePathname(`/manage/buildings/${BUILDING_ID}`);
 });
 
 it('loads the board on retry after an error', async () => {

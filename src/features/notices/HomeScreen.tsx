@@ -7,14 +7,15 @@ import { noticeTypeValues } from '@/api/generated/schema';
 import type { NoticeType } from '@/api/types';
 import { ChipGroup, TabListScreen, type EmptyStateProps } from '@/components';
 import { PushExplanationCard } from '@/features/notifications/PushExplanationCard';
-import { SharedReportCards } from '@/features/reports/SharedReportCards';
+import { SharedReportCards } from '@/features/reports/shared/SharedReportCards';
+import { useBuilding } from '@/hooks/queries/buildings';
 import { useNotices } from '@/hooks/queries/notices';
 import { useSharedReports } from '@/hooks/queries/sharedReports';
 import { useActiveBuilding } from '@/hooks/useMemberBuildings';
 
+import { NOTICE_TYPE_APPEARANCES } from './appearance';
 import { BoardHeading } from './BoardHeading';
 import { HomeTiles } from './HomeTiles';
-import { NOTICE_TYPE_APPEARANCES } from './NoticeBadges';
 import { NoticeCard } from './NoticeCard';
 
 export function HomeScreen(): ReactElement {
@@ -33,18 +34,35 @@ export function HomeScreen(): ReactElement {
     { value: undefined, label: t('common.all') },
     ...noticeTypeValues.map((value) => ({ value, label: t(`notices.filters.${value}`) })),
   ];
-  const emptyState: EmptyStateProps = type
-    ? {
+  const isUnoccupied =
+    useBuilding(building.id).data?.stats?.joinedUnitCount === 0 && building.isPropertyManager;
+
+  function getEmptyState(): EmptyStateProps {
+    if (type) {
+      return {
         icon: NOTICE_TYPE_APPEARANCES[type].icon,
         title: t('notices.emptyFilter.title'),
         message: t('notices.emptyFilter.message'),
         action: { label: t('notices.emptyFilter.showAll'), onPress: () => setType(undefined) },
-      }
-    : {
-        icon: 'newspaper',
-        title: t('notices.empty.title'),
-        message: t(building.isStaff ? 'notices.empty.staffMessage' : 'notices.empty.message'),
       };
+    }
+    if (isUnoccupied) {
+      return {
+        icon: 'people',
+        title: t('notices.unoccupied.title'),
+        message: t('notices.unoccupied.message'),
+        action: {
+          label: t('notices.unoccupied.action'),
+          onPress: () => router.push(`/manage/buildings/${building.id}`),
+        },
+      };
+    }
+    return {
+      icon: 'newspaper',
+      title: t('notices.empty.title'),
+      message: t(building.isStaff ? 'notices.empty.staffMessage' : 'notices.empty.message'),
+    };
+  }
 
   return (
     <TabListScreen
@@ -54,7 +72,7 @@ export function HomeScreen(): ReactElement {
       }}
       query={query}
       searchText={searchText}
-      emptyState={{ ...emptyState, compact: true }}
+      emptyState={!isFiltered && reports?.length ? null : { ...getEmptyState(), compact: true }}
       floatingAction={
         building.isStaff
           ? { label: t('notices.notice'), onPress: () => router.push('/notices/new') }

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Notice, NoticeType } from '@/api/types';
-import { Badge, type IconName } from '@/components';
-import type { Tone } from '@/theme';
+import type { Notice } from '@/api/types';
+import { Badge } from '@/components';
 
-export const NOTICE_TYPE_APPEARANCES: Record<NoticeType, { icon: IconName; tone: Tone }> = {
-  announcement: { icon: 'megaphone', tone: 'success' },
-  appointment: { icon: 'calendar', tone: 'accent' },
-  document: { icon: 'document-text', tone: 'primary' },
-  change: { icon: 'swap-horizontal', tone: 'warning' },
-};
+import { NOTICE_TYPE_APPEARANCES } from './appearance';
 
 /** The type of a notice and what sets it apart, for a wrapping Row. */
 export function NoticeBadges({ notice }: { notice: Notice }): ReactElement {

@@ -18,15 +18,15 @@ import {
   SubmitButton,
   SwitchRow,
 } from '@/components';
+import { TimeRangeFields } from '@/features/calendar/TimeRangeFields';
 import { showToast } from '@/hooks/toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import type { MemberBuilding } from '@/hooks/useMemberBuildings';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { AppointmentFields } from './AppointmentFields';
+import { NOTICE_TYPE_APPEARANCES } from './appearance';
 import { AttachmentFields } from './AttachmentFields';
 import { BuildingsField } from './BuildingsField';
-import { NOTICE_TYPE_APPEARANCES } from './NoticeBadges';
 import { noticeLimits, noticeSchema, toNoticeRequest, type NoticeValues } from './noticeForm';
 import { ScheduleFields } from './ScheduleFields';
 import { useAttachmentUpload } from './useAttachmentUpload';
@@ -55,6 +55,7 @@ export function NoticeEditor({
   const { form } = draft;
   const { uploadAttachments, progress } = useAttachmentUpload();
   const isPublished = notice?.scheduled === false;
+  const isAppointment = useWatch({ control: form.control, name: 'type' }) === 'appointment';
   const isScheduled = useWatch({ control: form.control, name: 'publishedAt' }) !== null;
   const publicationAction = isScheduled ? 'schedule' : 'publish';
   const action = isPublished ? 'save' : publicationAction;
@@ -127,7 +128,15 @@ export function NoticeEditor({
           counterLimit={noticeLimits.body.maxLength}
           multiline
         />
-        <AppointmentFields form={form} timeZone={building.timeZone} />
+        {isAppointment && (
+          <TimeRangeFields
+            control={form.control}
+            timeZone={building.timeZone}
+            startLabel={t('notices.form.start')}
+            endLabel={t('notices.form.end')}
+            hint={t('notices.form.timeHint')}
+          />
+        )}
       </Card>
       <Card>
         <Field label={t('notices.form.audience')}>

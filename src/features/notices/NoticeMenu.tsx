@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Notice } from '@/api/types';
 import { goBack, MenuSheet, useConfirmedAction, type SheetProps } from '@/components';
-import { useDeleteNotice, useUpdateNotice } from '@/hooks/queries/notices';
+import { useDeleteNotice, useSetNoticePin } from '@/hooks/queries/notices';
 import { showErrorToast, showToast } from '@/hooks/toast';
 
 import { getEditableFields } from './noticeForm';
@@ -14,14 +14,14 @@ type NoticeMenuProps = Omit<SheetProps, 'title'> & { notice: Notice };
 export function NoticeMenu({ notice, ...sheetProps }: NoticeMenuProps): ReactElement {
   const { t } = useTranslation();
   const { confirmAndRun } = useConfirmedAction(showErrorToast);
-  const updateNotice = useUpdateNotice(notice.id).mutateAsync;
+  const setPin = useSetNoticePin(notice.id).mutateAsync;
   const deleteNotice = useDeleteNotice(notice.id).mutateAsync;
   const isUpcoming =
     !notice.scheduled && notice.endsAt !== null && new Date(notice.endsAt) > new Date();
   const removal = isUpcoming ? 'cancellation' : 'deletion';
 
   async function togglePin(): Promise<void> {
-    await updateNotice({
+    await setPin({
       ...getEditableFields(notice),
       attachmentIds: notice.attachmentIds,
       pinned: !notice.pinned,

@@ -223,6 +223,29 @@ describe('for staff', () => {
     });
   });
 
+  it('shows the pin before the server answers', async () => {
+    await renderNotice(createNotice(), 'building_manager', {
+      'PUT /notices/notice-1': () => new Promise(() => {}),
+    });
+
+    await pressControl('More actions');
+    await pressControl(/Pin to the top/);
+
+    expect(screen.getByText('Pinned')).toBeOnTheScreen();
+  });
+
+  it('rolls back a refused pin', async () => {
+    await renderNotice(createNotice(), 'building_manager', {
+      'PUT /notices/notice-1': createProblem(403, 'forbidden'),
+    });
+
+    await pressControl('More actions');
+    await pressControl(/Pin to the top/);
+
+    expect(screen.getByText(/role doesn’t allow/)).toBeOnTheScreen();
+    expect(screen.queryByText('Pinned')).toBeNull();
+  });
+
   it.each([
     ['Delete', createNotice()],
     ['Cancel appointment', createAppointment()],

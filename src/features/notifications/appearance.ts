@@ -1,6 +1,6 @@
 import type { Notification, NotificationCategory } from '@/api/types';
 import type { IconName } from '@/components';
-import { NOTICE_TYPE_APPEARANCES } from '@/features/notices/NoticeBadges';
+import { NOTICE_TYPE_APPEARANCES } from '@/features/notices/appearance';
 import type { Tone } from '@/theme';
 
 type Appearance = { icon: IconName; tone: Tone };

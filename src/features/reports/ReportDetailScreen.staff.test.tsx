@@ -148,7 +148,17 @@ describe('assignment', () => {
     expect(listBodies(`PUT ${PATH}/assignee`)).toEqual([{ assigneeId: BUILDING_MANAGER.id }]);
   });
 
-  it('explains a refusal', async () => {
+  it('shows the assignee before the server replies', async () => {
+    const { api } = await renderReport();
+    api.addStubs({ [`PUT ${PATH}/assignee`]: () => new Promise(() => undefined) });
+    await pressControl(/Assigned to/);
+
+    await pressControl('Jonas Berg', 'radio');
+
+    expect(screen.queryByText('Not assigned')).toBeNull();
+  });
+
+  it('explains and rolls back a refusal', async () => {
     const { api } = await renderReport();
     api.addStubs({ [`PUT ${PATH}/assignee`]: createProblem(409, 'report_closed') });
     await pressControl(/Assigned to/);
@@ -156,6 +166,7 @@ describe('assignment', () => {
     await pressControl('Jonas Berg', 'radio');
 
     expect(screen.getByText('This report has already been closed.')).toBeOnTheScreen();
+    expect(screen.getByText('Not assigned')).toBeOnTheScreen();
   });
 });
 

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { Report, User } from '@/api/types';
 import { createProblem } from '@test/FakeApi';
+import { createNotification } from '@test/fixtures/notifications';
 import { createReport, REPORT_ID } from '@test/fixtures/reports';
-import { createMembership, createPage, createUser } from '@test/fixtures/users';
+import { createMembership, createPage, createUnreadCounts, createUser } from '@test/fixtures/users';
 import {
   advanceTime,
   closeApp,
@@ -104,6 +105,45 @@ it('hides the staff controls from a resident', async () => {
 
   expect(screen.queryByText('New')).toBeNull();
   expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
+});
+
+describe('news', () => {
+  function renderListWithNews() {
+    return renderScreen(ReportListScreen, {
+      stubs: {
+        'GET /reports': createPage([
+          createReport(),
+          createReport({ id: 'other', description: 'The door is stuck.' }),
+        ]),
+        'GET /me/counts': createUnreadCounts({ notifications: 1, reports: 1 }),
+        'GET /notifications': createPage([createNotification({ url: `/reports/${REPORT_ID}` })]),
+      },
+    });
+  }
+
+  it('marks only the report that an unread notification is about', async () => {
+    await renderListWithNews();
+
+    expect(await screen.findAllByLabelText('Unread')).toHaveLength(1);
+    const row = screen.getByRole('button', { name: /dripping/ });
+    expect(within(row).getByLabelText('Unread')).toBeVisible();
+  });
+
+  it('removes the marker once the notification is read', async () => {
+    const { api } = await renderListWithNews();
+    await screen.findByLabelText('Unread');
+    api.addStubs({ 'GET /me/counts': createUnreadCounts() });
+
+    await emitSocketEvent('changed', { resources: ['counts'] });
+
+    expect(screen.queryByLabelText('Unread')).toBeNull();
+  });
+
+  it('requests no notifications while no report has news', async () => {
+    const { api } = await renderList([createReport()]);
+
+    expect(api.listRequests('GET /notifications')).toEqual([]);
+  });
 });
 
 describe('for staff', () => {

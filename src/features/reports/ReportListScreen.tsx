@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReportSummary } from '@/api/types';
 import { Banner, TabListScreen, type EmptyStateProps } from '@/components';
+import { useHasReportNews } from '@/hooks/queries/notifications';
 import { useReports } from '@/hooks/queries/reports';
 import { useActiveBuilding, useMemberBuildings } from '@/hooks/useMemberBuildings';
 import { useOutboxEntries } from '@/hooks/useOutbox';
@@ -49,6 +50,7 @@ export function ReportListScreen(): ReactElement {
   );
   const filter = chosenFilter ?? (isStaff && !searchText ? 'open' : 'all');
   const query = useReports({ ...toReportFilters(filter), buildingId, q: searchText || undefined });
+  const hasNews = useHasReportNews();
   // After a lost reply, the list can have a report that is still in the outbox.
   const unsentEntries = useOutboxEntries('createReport').filter(
     (entry) => !query.data?.some(({ clientId }) => clientId === entry.clientId),
@@ -87,6 +89,7 @@ export function ReportListScreen(): ReactElement {
         renderItem={(report) => (
           <ReportRow
             report={report}
+            isUnread={hasNews(report.id)}
             showsBuilding={buildings.length > 1}
             onOfferSharing={() => setReportToShare(report)}
           />

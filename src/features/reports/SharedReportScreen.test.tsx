@@ -1,13 +1,13 @@
-import { useSharedReports } from '@/hooks/queries/sharedReports';
 import { screen } from '@testing-library/react-native';
 
 import type { Role, SharedReport } from '@/api/types';
+import { useSharedReports } from '@/hooks/queries/sharedReports';
 import { createProblem } from '@test/FakeApi';
 import { createSharedReport } from '@test/fixtures/reports';
 import { BUILDING_ID, createPage, createUser } from '@test/fixtures/users';
 import { closeApp, pressControl, renderScreen } from '@test/renderScreen';
 
-import { SharedReportCards } from './SharedReportCards';
+import { SharedReportCards } from './shared/SharedReportCards';
 import { SharedReportScreen } from './SharedReportScreen';
 
 const PATH = '/shared-reports/shared-1';

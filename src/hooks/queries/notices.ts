@@ -114,6 +114,27 @@ export function useUpdateNotice(id: string): UseMutationResult<Notice, Error, Up
   });
 }
 
+/** Shows `request.pinned` on the open notice at once, and inverts it when the request fails. */
+export function useSetNoticePin(
+  id: string,
+): UseMutationResult<Notice, Error, UpdateNoticeRequest & { pinned: boolean }> {
+  const queryClient = useQueryClient();
+
+  function cachePin(pinned: boolean): void {
+    queryClient.setQueryData<Notice>(
+      [...noticeKeys.details, id],
+      (notice) => notice && { ...notice, pinned },
+    );
+  }
+
+  return useMutation({
+    mutationFn: (request) => updateNotice(id, request),
+    onMutate: ({ pinned }) => cachePin(pinned),
+    onSuccess: (notice) => storeNotice(queryClient, notice),
+    onError: (_error, { pinned }) => cachePin(!pinned),
+  });
+}
+
 export function useDeleteNotice(id: string): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({

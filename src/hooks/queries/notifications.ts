@@ -8,10 +8,13 @@ import type { MarkNotificationsReadRequest, Notification, UnreadCounts } from '@
 import { useRuntime } from '@/context/runtime';
 import { combineCleanups, type Cleanup } from '@/utils/cleanup';
 
-import { unreadCountsQuery } from './counts';
+import { unreadCountsQuery, useUnreadCounts } from './counts';
 import { updateListItems, usePagedQuery, type PagedQuery } from './pagination';
 
+const MAX_PAGE_SIZE = 100;
+
 const LIST_KEY = ['notifications', 'list'];
+const UNREAD_URLS_KEY = ['notifications', 'unreadUrls'];
 const COUNTS_KEY = unreadCountsQuery.queryKey;
 
 type ReadSelection = Pick<MarkNotificationsReadRequest, 'id'>;
@@ -22,6 +25,26 @@ export function useNotifications(unread: boolean): PagedQuery<Notification> {
     fetchPage: (cursor) => listNotifications({ unread, cursor }),
     offlinePriority: 'normal',
   });
+}
+
+async function listUnreadUrls(): Promise<string[]> {
+  const { items } = await listNotifications({ unread: true, limit: MAX_PAGE_SIZE });
+  return items.map(({ url }) => url);
+}
+
+/**
+ * Returns a function that tells whether one of the newest unread notifications is about a report.
+ * One request serves a whole list, and none is made while no report has news.
+ */
+export function useHasReportNews(): (reportId: string) => boolean {
+  const hasNews = (useUnreadCounts()?.reports ?? 0) > 0;
+  const { data: urls = [] } = useQuery({
+    queryKey: UNREAD_URLS_KEY,
+    queryFn: listUnreadUrls,
+    enabled: hasNews,
+    meta: { offlinePriority: 'low' },
+  });
+  return (reportId) => hasNews && urls.some((url) => url.includes(reportId));
 }
 
 /** Returns the function that undoes the change. */
@@ -43,6 +66,7 @@ function markCachedEntriesRead(queryClient: QueryClient, { id }: ReadSelection):
 function applyServerCounts(queryClient: QueryClient, counts: UnreadCounts): void {
   queryClient.setQueryData(COUNTS_KEY, counts);
   void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  void queryClient.invalidateQueries({ queryKey: UNREAD_URLS_KEY });
 }
 
 /** Marks the unread entry `id`, or all entries without an `id`. */

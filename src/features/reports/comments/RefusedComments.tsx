@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
-import { Dialog, FormTextField, RemovablePhotos, Row } from '@/components';
+import { FormDialog, FormTextField, RemovablePhotos, Row } from '@/components';
 import { localFileSchema } from '@/hooks/useFormFiles';
 import { useOutbox, useOutboxEntries } from '@/hooks/useOutbox';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -40,17 +40,17 @@ function EditCommentDialog({
     defaultValues: { text: entry.payload.text, photos: entry.photos },
   });
   const { field: photosField } = useController({ control: form.control, name: 'photos' });
-  const { submit } = useSubmit(form, ({ text, photos }) => {
+  const submission = useSubmit(form, ({ text, photos }) => {
     onClose();
     return enqueueEntry({ ...entry, payload: { ...entry.payload, text }, photos });
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="chatbubble"
       title={t('reports.comments.editTitle')}
       confirmLabel={t('reports.comments.sendAgain')}
-      onConfirm={submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -64,7 +64,7 @@ function EditCommentDialog({
           <RemovablePhotos photos={photosField.value} onChange={photosField.onChange} />
         </Row>
       )}
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, PhotoGrid, Row } from '@/components';
 import type { Photo } from '@/hooks/useFormFiles';
@@ -22,6 +23,7 @@ export function DescriptionCard({
   photos,
   createdAt,
 }: DescriptionCardProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -29,7 +31,7 @@ export function DescriptionCard({
           <StatusBadges status={status} urgent={urgent} />
         </Row>
         <AppText variant="caption" color="muted">
-          {formatDateTime(createdAt)}
+          {t('reports.createdAt', { time: formatDateTime(createdAt) })}
         </AppText>
       </Row>
       <AppText variant="reading" selectable>

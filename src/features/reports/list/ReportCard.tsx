@@ -3,7 +3,17 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportCategory } from '@/api/types';
-import { AppText, Badge, Card, Column, Icon, IconTile, Row, Touchable } from '@/components';
+import {
+  AppText,
+  Badge,
+  Card,
+  Column,
+  Icon,
+  IconTile,
+  Row,
+  Touchable,
+  UnreadDot,
+} from '@/components';
 import { createStyles, sizes, spacing } from '@/theme';
 
 import { CATEGORY_ICONS, STATUS_APPEARANCES, type DisplayedStatus } from '../appearance';
@@ -19,6 +29,7 @@ type ReportCardProps = PropsWithChildren<{
   urgent: boolean | undefined;
   photoCount: number;
   affectedCount?: number;
+  isUnread?: boolean;
   hasPendingChange?: boolean;
 }>;
 
@@ -32,6 +43,7 @@ export function ReportCard({
   urgent,
   photoCount,
   affectedCount = 0,
+  isUnread,
   hasPendingChange,
   children,
 }: ReportCardProps): ReactElement {
@@ -49,7 +61,10 @@ export function ReportCard({
             <AppText variant="title" numberOfLines={2}>
               {title}
             </AppText>
-            <Icon name="chevron-forward" size={18} color="secondary" />
+            <Row gap="xs">
+              {isUnread && <UnreadDot />}
+              <Icon name="chevron-forward" size={18} color="secondary" />
+            </Row>
           </Row>
           <AppText variant="caption" color="muted">
             {caption}

@@ -13,9 +13,19 @@ import { isOpenStatus } from '../status/statusRules';
 import { useReportStatus } from '../status/useReportStatus';
 import { ReportCard } from './ReportCard';
 
-type ReportRowProps = { report: ReportSummary; showsBuilding: boolean; onOfferSharing(): void };
+type ReportRowProps = {
+  report: ReportSummary;
+  isUnread: boolean;
+  showsBuilding: boolean;
+  onOfferSharing(): void;
+};
 
-export function ReportRow({ report, showsBuilding, onOfferSharing }: ReportRowProps): ReactElement {
+export function ReportRow({
+  report,
+  isUnread,
+  showsBuilding,
+  onOfferSharing,
+}: ReportRowProps): ReactElement {
   const { t } = useTranslation();
   const building = useMemberBuilding(report.buildingId);
   const statusState = useReportStatus(report, onOfferSharing);
@@ -40,6 +50,7 @@ export function ReportRow({ report, showsBuilding, onOfferSharing }: ReportRowPr
       urgent={report.urgent && isOpen}
       photoCount={report.photoKeys.length}
       affectedCount={report.affectedCount}
+      isUnread={isUnread}
       hasPendingChange={statusState.status !== report.status}
     >
       {building?.isStaff && isOpen && (

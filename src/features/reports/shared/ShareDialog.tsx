@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { limits } from '@/api/generated/limits';
 import { shareReport } from '@/api/services/reports';
 import type { Report, ReportSummary } from '@/api/types';
-import { Button, DateTimeField, Dialog, ErrorBanner, FormTextField } from '@/components';
+import { Button, DateTimeField, FormDialog, FormTextField } from '@/components';
 import { useReportMutation } from '@/hooks/queries/reports';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -35,7 +35,10 @@ export function ShareDialog({ report, onClose }: ShareDialogProps): ReactElement
       expectedRepairDate: report.expectedRepairDate ?? null,
     },
   });
-  const { field: date } = useController({ control: form.control, name: 'expectedRepairDate' });
+  const { field: date, fieldState: dateState } = useController({
+    control: form.control,
+    name: 'expectedRepairDate',
+  });
   const submission = useSubmit(form, async (values) => {
     await mutateAsync(values);
     onClose();
@@ -43,14 +46,13 @@ export function ShareDialog({ report, onClose }: ShareDialogProps): ReactElement
   });
 
   return (
-    <Dialog
+    <FormDialog
       icon="megaphone"
       title={t(isShared ? 'reports.share.editTitle' : 'reports.share.title')}
       message={t('reports.share.message')}
       confirmLabel={t(isShared ? 'common.save' : 'reports.share.confirm')}
       cancelLabel={t(isShared ? 'common.cancel' : 'common.notNow')}
-      loading={submission.isSubmitting}
-      onConfirm={submission.submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -66,6 +68,7 @@ export function ShareDialog({ report, onClose }: ShareDialogProps): ReactElement
         timeZone={getDeviceTimeZone()}
         minimumDate={new Date()}
         value={date.value && toLocalNoon(date.value)}
+        error={dateState.error?.message}
         onChange={(instant) => date.onChange(getCalendarDate(instant))}
       />
       {date.value !== null && (
@@ -76,7 +79,6 @@ export function ShareDialog({ report, onClose }: ShareDialogProps): ReactElement
           onPress={() => date.onChange(null)}
         />
       )}
-      <ErrorBanner error={submission.error} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,28 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { assignReport } from '@/api/services/reports';
 import type { Report } from '@/api/types';
 import { AppText, Avatar, ChoiceRow, Column, IconTile, QueryContent, Sheet } from '@/components';
 import { useMembers } from '@/hooks/queries/members';
 
-import { useReportAction } from '../useReportAction';
-
 const MAX_MANAGER_COUNT = 100;
 
-type AssigneeSheetProps = { report: Report; visible: boolean; onClose(): void };
+export type Assignee = { id: string; displayName: string };
 
-export function AssigneeSheet({ report, visible, onClose }: AssigneeSheetProps): ReactElement {
+type AssigneeSheetProps = {
+  report: Report;
+  visible: boolean;
+  onSelect(assignee: Assignee | null): void;
+  onClose(): void;
+};
+
+export function AssigneeSheet({
+  report,
+  visible,
+  onSelect,
+  onClose,
+}: AssigneeSheetProps): ReactElement {
   const { t } = useTranslation();
   const managersQuery = useMembers(report.buildingId, {
     role: 'building_manager',
     limit: MAX_MANAGER_COUNT,
   });
-  const assignment = useReportAction(report.id, assignReport, t('common.saved'));
 
-  function selectAssignee(assigneeId: string | null): void {
+  function selectAssignee(assignee: Assignee | null): void {
     onClose();
-    assignment.sendRequest({ assigneeId });
+    onSelect(assignee);
   }
 
   return (
@@ -40,7 +48,7 @@ export function AssigneeSheet({ report, visible, onClose }: AssigneeSheetProps):
                   leading={<Avatar name={displayName} />}
                   title={displayName}
                   value={userId === report.assigneeId}
-                  onChange={() => selectAssignee(userId)}
+                  onChange={() => selectAssignee({ id: userId, displayName })}
                 />
               ))}
               <ChoiceRow

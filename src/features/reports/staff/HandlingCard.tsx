@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { assignReport } from '@/api/services/reports';
 import type { Report } from '@/api/types';
 import { Card, ListRow } from '@/components';
 import { useActiveBuilding, useMemberBuilding } from '@/hooks/useMemberBuildings';
 import { formatTimeRange } from '@/i18n/formatters';
 
-import { AssigneeSheet } from './AssigneeSheet';
+import { useReportAction } from '../useReportAction';
+import { AssigneeSheet, type Assignee } from './AssigneeSheet';
 import { VisitDialog } from './VisitDialog';
 
 type HandlingCardProps = { report: Report; onShare(): void };
@@ -17,7 +19,14 @@ export function HandlingCard({ report, onShare }: HandlingCardProps): ReactEleme
   const activeBuilding = useActiveBuilding();
   const { timeZone } = useMemberBuilding(report.buildingId) ?? activeBuilding;
   const [openEditor, setOpenEditor] = useState<'assignee' | 'visit' | null>(null);
-  const { assignee, visitStartsAt, visitEndsAt, sharedTitle } = report;
+  const assignment = useReportAction(
+    report.id,
+    (reportId, selected: Assignee | null) =>
+      assignReport(reportId, { assigneeId: selected?.id ?? null }),
+    t('common.saved'),
+  );
+  const assignee = assignment.isPending ? assignment.request : report.assignee;
+  const { visitStartsAt, visitEndsAt, sharedTitle } = report;
 
   return (
     <Card>
@@ -54,6 +63,7 @@ export function HandlingCard({ report, onShare }: HandlingCardProps): ReactEleme
       <AssigneeSheet
         report={report}
         visible={openEditor === 'assignee'}
+        onSelect={assignment.sendRequest}
         onClose={() => setOpenEditor(null)}
       />
       {openEditor === 'visit' && (

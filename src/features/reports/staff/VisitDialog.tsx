@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { scheduleVisit } from '@/api/services/reports';
 import type { Report } from '@/api/types';
-import { DateTimeField, Dialog, ErrorBanner } from '@/components';
+import { FormDialog } from '@/components';
+import { TimeRangeFields } from '@/features/calendar/TimeRangeFields';
 import { useReportMutation } from '@/hooks/queries/reports';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -38,56 +39,28 @@ export function VisitDialog({ report, timeZone, onClose }: VisitDialogProps): Re
     resolver: zodResolver(visitSchema),
     defaultValues: createDefaults(report),
   });
-  const { field: start, fieldState: startState } = useController({
-    control: form.control,
-    name: 'startsAt',
-  });
-  const { field: end, fieldState: endState } = useController({
-    control: form.control,
-    name: 'endsAt',
-  });
   const submission = useSubmit(form, async (values) => {
     await mutateAsync(values);
     onClose();
     showToast(t('reports.visit.saved'));
   });
 
-  function moveVisit(startsAt: string): void {
-    const durationMs = dayjs(end.value).diff(start.value);
-    start.onChange(startsAt);
-    if (durationMs > 0) {
-      end.onChange(dayjs(startsAt).add(durationMs).toISOString());
-    }
-  }
-
   return (
-    <Dialog
+    <FormDialog
       icon="calendar"
       tone="accent"
       title={t('reports.visit.title')}
       message={t('reports.visit.message')}
       confirmLabel={t('common.save')}
-      loading={submission.isSubmitting}
-      onConfirm={submission.submit}
+      submission={submission}
       onCancel={onClose}
     >
-      <DateTimeField
-        label={t('reports.visit.start')}
+      <TimeRangeFields
+        control={form.control}
         timeZone={timeZone}
-        minimumDate={new Date()}
-        value={start.value}
-        error={startState.error?.message}
-        onChange={moveVisit}
+        startLabel={t('reports.visit.start')}
+        endLabel={t('reports.visit.end')}
       />
-      <DateTimeField
-        label={t('reports.visit.end')}
-        timeZone={timeZone}
-        minimumDate={new Date(start.value)}
-        value={end.value}
-        error={endState.error?.message}
-        onChange={end.onChange}
-      />
-      <ErrorBanner error={submission.error} />
-    </Dialog>
+    </FormDialog>
   );
 }

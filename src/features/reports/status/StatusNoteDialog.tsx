@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
-import { Dialog, FormTextField } from '@/components';
+import { FormDialog, FormTextField } from '@/components';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema } from '@/utils/validation';
 
@@ -35,19 +35,19 @@ export function StatusNoteDialog({
     resolver: zodResolver(z.object({ note: noteSchema })),
     defaultValues: { note: initialNote },
   });
-  const { submit } = useSubmit(form, ({ note }) => {
+  const submission = useSubmit(form, ({ note }) => {
     onClose();
     return onSubmit(status, note);
   });
 
   return (
-    <Dialog
+    <FormDialog
       {...STATUS_APPEARANCES[status]}
       {...(isRejection && { tone: 'danger' })}
       title={t(isRejection ? 'reports.note.rejectTitle' : 'reports.note.title')}
       message={t('reports.note.message')}
       confirmLabel={t(`reports.statusActions.${status}`)}
-      onConfirm={submit}
+      submission={submission}
       onCancel={onClose}
     >
       <FormTextField
@@ -56,6 +56,6 @@ export function StatusNoteDialog({
         label={t(isRejection ? 'reports.note.reason' : 'reports.note.label')}
         multiline
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SharedReport } from '@/api/types';
 import { Column } from '@/components';
 
-import { SharedReportCard } from './shared/SharedReportCard';
+import { SharedReportCard } from './SharedReportCard';
 
 /** A building's open shared reports, for the board. Renders nothing while there are none. */
 export function SharedReportCards({ reports }: { reports?: SharedReport[] }): ReactElement | null {

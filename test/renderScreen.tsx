@@ -51,6 +51,7 @@ async function renderRoutes(
   const api = new FakeApi({
     'GET /me': user ?? createUser(),
     'GET /me/counts': createUnreadCounts(),
+    'POST /auth/refresh': createSession(user ?? createUser()),
     ...stubs,
   });
   api.isOffline = isOffline;

@@ -27,10 +27,21 @@ async function configureExpiredClient(refreshResponse = createSession(createUser
 
 const requestUser = () => sendRequest({ url: '/me' });
 
+afterEach(() => jest.useRealTimers());
+
 it('repeats a request with the refreshed token', async () => {
   await configureExpiredClient();
 
   expect(await requestUser()).toBe('Bearer access-2');
+});
+
+it('refreshes an expired token before the request', async () => {
+  const { api } = await configureExpiredClient();
+  jest.useFakeTimers({ now: Date.now() + 15 * 60_000 });
+
+  await requestUser();
+
+  expect(api.listRequests().map(({ route }) => route)).toEqual([REFRESH_ROUTE, 'GET /me']);
 });
 
 it('runs one refresh for parallel 401 responses', async () => {

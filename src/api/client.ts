@@ -48,7 +48,7 @@ export async function sendPublicRequest<Body>(request: AxiosRequestConfig): Prom
   }
 }
 
-/** Sends a request as the signed-in user, and repeats it once with a refreshed token on a 401. */
+/** Sends a request as the signed-in user. It refreshes an old token first, and any other on a 401. */
 export async function sendRequest<Body = void>(request: AxiosRequestConfig): Promise<Body> {
   const sendWithToken = (accessToken: string): Promise<Body> =>
     sendPublicRequest({
@@ -57,6 +57,9 @@ export async function sendRequest<Body = void>(request: AxiosRequestConfig): Pro
     });
 
   const tokens = await requireTokens();
+  if (!isFresh(tokens)) {
+    return sendWithToken(await refreshAccessToken(tokens));
+  }
   try {
     return await sendWithToken(tokens.accessToken);
   } catch (error) {
@@ -70,8 +73,11 @@ export async function sendRequest<Body = void>(request: AxiosRequestConfig): Pro
 /** Returns an unexpired token for the socket, images and downloads, which bypass sendRequest. */
 export async function getFreshAccessToken(): Promise<string> {
   const tokens = await requireTokens();
-  const isFresh = Math.abs(Date.now() - tokens.receivedAtMs) < ACCESS_TOKEN_MAX_AGE_MS;
-  return isFresh ? tokens.accessToken : refreshAccessToken(tokens);
+  return isFresh(tokens) ? tokens.accessToken : refreshAccessToken(tokens);
+}
+
+function isFresh({ receivedAtMs }: Tokens): boolean {
+  return Math.abs(Date.now() - receivedAtMs) < ACCESS_TOKEN_MAX_AGE_MS;
 }
 
 /** Rejects when nobody is signed in, or another user than `userId`. */

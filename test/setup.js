@@ -2,6 +2,7 @@ import 'expo-router/testing-library';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { FakeWebSocket } from './FakeWebSocket';
 
@@ -45,6 +46,10 @@ jest.dontMock('react-native-reanimated');
 // Under Jest's CommonJS transform a worklet captures the whole react-native module. Reanimated
 // reads every property of a captured plain object, which would load absent native modules.
 Object.setPrototypeOf(require('react-native'), {});
+
+// The preset reports version 1000.0.0, for which the drawer uses the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 beforeEach(async () => {
   global.WebSocket = FakeWebSocket;

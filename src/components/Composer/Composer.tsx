@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -17,6 +17,9 @@ import { IconButton } from '../IconButton/IconButton';
 import { Column, Row } from '../Layout/Layout';
 import { RemovablePhotos } from '../PhotoField/PhotoField';
 import { PhotoSourceSheet } from '../PhotoField/PhotoSourceSheet';
+
+const CONTROL_SIZE = 48;
+const LINE_HEIGHT = 20;
 
 export type ComposedMessage = { clientId: string; text: string; photos: LocalFile[] };
 
@@ -58,6 +61,10 @@ export function Composer({
     clearDraft();
     return enqueued;
   });
+  // Not numberOfLines: once that prop is removed, Android clips the input to one line.
+  const singleLineSize = {
+    height: CONTROL_SIZE + LINE_HEIGHT * (useWindowDimensions().fontScale - 1),
+  };
   const remainingPhotoCount = limits.photoKeys.maxItems - photos.value.length;
 
   return (
@@ -78,7 +85,6 @@ export function Composer({
         />
         <TextInput
           multiline
-          numberOfLines={text.value === '' ? 1 : undefined}
           aria-label={placeholder}
           placeholder={placeholder}
           placeholderTextColor={colors.muted}
@@ -88,7 +94,7 @@ export function Composer({
             text.onChange(value);
             onTyping?.();
           }}
-          style={styles.input}
+          style={[styles.input, text.value === '' && singleLineSize]}
         />
         <IconButton
           icon="send"
@@ -109,8 +115,6 @@ export function Composer({
   );
 }
 
-const CONTROL_SIZE = 48;
-
 const useStyles = createStyles(({ colors }) => ({
   photoButton: { height: CONTROL_SIZE, marginLeft: -spacing.sm },
   input: {
@@ -125,7 +129,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.field,
     fontFamily: fonts.regular,
     fontSize: 15,
-    lineHeight: 20,
+    lineHeight: LINE_HEIGHT,
     color: colors.text,
   },
   sendButton: {

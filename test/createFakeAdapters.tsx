@@ -87,6 +87,7 @@ export function createFakeAdapters(): Adapters {
       copyText: createAction(),
       shareText: createAction(),
       clearImageCache: createAction(),
+      setAppearance: jest.fn(),
       moveScreenReaderFocus: jest.fn(),
       interceptBackButton: jest.fn(() => jest.fn()),
     },

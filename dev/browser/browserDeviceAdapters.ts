@@ -46,6 +46,7 @@ export const browserDeviceAdapters: DeviceAdapters = {
     openUrl: (url) => logDeviceAction('openUrl', url),
     shareText: (text) => logDeviceAction('shareText', text),
     clearImageCache: asyncNoop,
+    setAppearance: noop,
     moveScreenReaderFocus: noop,
     interceptBackButton: () => noop,
   },

@@ -37,7 +37,7 @@ captureScreen('chat-photo', {
   path,
   async prepare(page, t) {
     await pressButton(page, /^David/);
-    await page.getByRole('button', { name: t('chat.photoActions') }).waitFor();
+    await page.getByRole('button', { name: t('common.photoActions') }).waitFor();
   },
 });
 

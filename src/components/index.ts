@@ -41,6 +41,7 @@ export * from './SectionHeader/SectionHeader';
 export * from './SegmentedControl/SegmentedControl';
 export * from './SelectField/SelectField';
 export * from './Sheet/Sheet';
+export * from './Sheet/SheetProvider';
 export * from './Skeleton/Skeleton';
 export * from './StatTile/StatTile';
 export * from './TabHeader/TabHeader';

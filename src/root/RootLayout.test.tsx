@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { saveDraft } from '@/redux/slices/drafts';
 import { addOutboxEntry } from '@/redux/slices/outbox';
+import { updateSettings } from '@/redux/slices/settings';
 import { createProblem } from '@test/FakeApi';
 import { createMembership, createUnreadCounts, createUser, USER_ID } from '@test/fixtures/users';
 import {
@@ -123,6 +124,14 @@ describe('navigation', () => {
 
     expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   });
+});
+
+it('applies the chosen appearance to native views', async () => {
+  const { adapters, runtime } = await renderApp();
+
+  act(() => void runtime.store.dispatch(updateSettings({ appearance: 'dark' })));
+
+  expect(adapters.system.setAppearance).toHaveBeenLastCalledWith('dark');
 });
 
 describe('session', () => {

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { BackHandler, Share } from 'react-native';
+import { Appearance, BackHandler, Share } from 'react-native';
 
 import { nativeSystem } from './system';
 
@@ -31,4 +31,15 @@ it('replaces the default action of the back button', () => {
 
   expect(isHandled).toBe(true);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('applies the appearance "%s" as the color scheme "%s"', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockReturnValue();
+
+  nativeSystem.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
 });

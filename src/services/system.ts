@@ -1,7 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
-import { AccessibilityInfo, BackHandler, Share, type View } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, Share, type View } from 'react-native';
+
+import type { Cleanup } from '@/utils/cleanup';
 
 export type System = {
   openSettings(): Promise<unknown>;
@@ -9,9 +11,11 @@ export type System = {
   copyText(text: string): Promise<unknown>;
   shareText(text: string): Promise<unknown>;
   clearImageCache(): Promise<unknown>;
+  /** Applies to what the system draws for the app, such as pickers and the share sheet. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   moveScreenReaderFocus(view: View): void;
-  /** Calls `listener` in place of the Android back button's default. Returns the unsubscriber. */
-  interceptBackButton(listener: () => void): () => void;
+  /** Calls `listener` in place of the Android back button's default. */
+  interceptBackButton(listener: () => void): Cleanup;
 };
 
 export const nativeSystem: System = {
@@ -20,6 +24,8 @@ export const nativeSystem: System = {
   copyText: (text) => setStringAsync(text),
   shareText: (message) => Share.share({ message }),
   clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 
   interceptBackButton(listener) {

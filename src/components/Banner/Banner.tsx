@@ -8,7 +8,7 @@ import { describeError } from '@/i18n/errorMessages';
 import { radius, sizes, spacing, useTheme, type Tone } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
-import { Icon, type IconName } from '../Icon/Icon';
+import { Chevron, Icon, type IconName } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
 import { Touchable } from '../Touchable/Touchable';
 
@@ -37,7 +37,7 @@ export function Banner({
         </AppText>
         {Boolean(detail) && <AppText color={tone}>{detail}</AppText>}
       </Column>
-      {onPress && <Icon name="chevron-forward" size={18} color={tone} />}
+      {onPress && <Chevron color={tone} />}
     </>
   );
   return onPress ? (

@@ -66,6 +66,7 @@ export function BuildingSwitcher({ allBuildings }: BuildingSwitcherProps): React
       <SelectSheet
         visible={isOpen}
         title={t('common.yourBuildings')}
+        searchPlaceholder={t('common.searchBuildings')}
         onClose={() => setIsOpen(false)}
         options={options}
         value={showsAll ? null : activeBuilding.id}

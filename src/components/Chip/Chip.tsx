@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
+import { Field, type FieldProps } from '../Field/Field';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { Touchable } from '../Touchable/Touchable';
@@ -81,6 +82,26 @@ export function ChipGroup<Value>({
     >
       {group}
     </ScrollView>
+  );
+}
+
+/** A single choice in a form, as wrapping chips. */
+export function ChipField<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: FieldProps & Omit<ChipGroupProps<Value>, 'wrap'>): ReactElement {
+  return (
+    <Field {...fieldProps}>
+      <ChipGroup
+        wrap
+        label={fieldProps.label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </Field>
   );
 }
 

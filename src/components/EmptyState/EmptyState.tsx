@@ -17,11 +17,13 @@ export type EmptyStateProps = {
   title: string;
   message: string;
   action?: ButtonProps;
-  /** Omits the illustration on a short screen, where it would push the text out of view. */
+  /** For a position below other content: less padding, and no illustration on a short screen. */
   compact?: boolean;
 };
 
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 800;
+// Of the window height. It also clears the overlap of a detail header.
+const TOP_PADDING_RATIO = 0.085;
 
 function HouseIllustration({ icon }: { icon: IconName }): ReactElement {
   const { tones } = useTheme();
@@ -54,9 +56,13 @@ export function EmptyState({
   action,
   compact,
 }: EmptyStateProps): ReactElement {
-  const isShortScreen = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isShortScreen = height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const topPadding = {
+    paddingTop: compact ? spacing.xxxl : Math.round(height * TOP_PADDING_RATIO),
+  };
   return (
-    <Column gap="md" align="center" style={useStyles().container}>
+    <Column gap="md" align="center" style={[useStyles().container, topPadding]}>
       {!(compact && isShortScreen) && <HouseIllustration icon={icon} />}
       <Column gap="xs">
         <AppText role="heading" variant="titleMedium" align="center">
@@ -100,7 +106,7 @@ export function ErrorState({ error, onRetry, unavailableMessage }: ErrorStatePro
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxxl, paddingBottom: spacing.lg },
+  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   iconCircle: {
     position: 'absolute',
     top: 8,

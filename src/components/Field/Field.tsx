@@ -55,9 +55,9 @@ export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactElement |
     return null;
   }
   return (
-    <Row gap="xs" align="flex-start">
+    <Row aria-live="polite" gap="xs" align="flex-start">
       <Icon name="alert-circle" size={15} color="danger" />
-      <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger">
+      <AppText role="alert" variant="captionStrong" color="danger">
         {message}
       </AppText>
     </Row>

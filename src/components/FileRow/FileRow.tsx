@@ -8,7 +8,7 @@ import type { Tone } from '@/theme';
 import { AppText } from '../AppText/AppText';
 import { Badge } from '../Badge/Badge';
 import { Card } from '../Card/Card';
-import { Icon, type IconName } from '../Icon/Icon';
+import { Chevron, type IconName } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { IconTile } from '../IconTile/IconTile';
 import { Column, Row } from '../Layout/Layout';
@@ -85,7 +85,7 @@ export function FileRow({
                   </Row>
                 )}
               </Column>
-              {!action && <Icon name="chevron-forward" size={18} color="secondary" />}
+              {!action && <Chevron />}
             </Row>
           </Touchable>
         </Column>
@@ -113,7 +113,7 @@ export function RemovableFileRow({
       trailing={
         <IconButton
           icon="close"
-          label={t('documents.removeFile', { fileName: file.fileName })}
+          label={t('common.removeFile', { fileName: file.fileName })}
           disabled={disabled}
           onPress={onRemove}
         />

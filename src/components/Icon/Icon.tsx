@@ -15,3 +15,8 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
     <Ionicons aria-hidden name={name} size={size} color={getForegroundColor(useTheme(), color)} />
   );
 }
+
+/** Marks a row or a card that opens something. */
+export function Chevron({ color = 'secondary' }: Pick<IconProps, 'color'>): ReactElement {
+  return <Icon name="chevron-forward" size={18} color={color} />;
+}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { brandColors, createStyles, radius, shadows, sizes, spacing, type Tone } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
-import { Icon, type IconName } from '../Icon/Icon';
+import { Chevron, Icon, type IconName } from '../Icon/Icon';
 import { IconTile } from '../IconTile/IconTile';
 import { Column } from '../Layout/Layout';
 import { Touchable } from '../Touchable/Touchable';
@@ -55,7 +55,7 @@ export function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
       </View>
     );
   }
-  const trailing = content.trailing ?? <Icon name="chevron-forward" size={18} color="secondary" />;
+  const trailing = content.trailing ?? <Chevron />;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <RowContent {...content} trailing={trailing} />

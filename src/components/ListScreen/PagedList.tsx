@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { useScrollToTop } from 'expo-router';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, View, type RefreshControlProps } from 'react-native';
 
@@ -68,6 +68,7 @@ export function PagedList<Item extends { id: string }>(
   const styles = useStyles();
   const queryClient = useQueryClient();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [buttonHeight, setButtonHeight] = useState(sizes.control);
   const isOnline = useIsOnline();
   const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
   useScrollToTop(listRef);
@@ -83,7 +84,7 @@ export function PagedList<Item extends { id: string }>(
 
   const buttonPosition = { bottom: bottomInset + spacing.lg };
   const footerSize = {
-    minHeight: buttonPosition.bottom + (floatingAction ? sizes.control + spacing.lg : 0),
+    minHeight: buttonPosition.bottom + (floatingAction ? buttonHeight + spacing.lg : 0),
   };
 
   return (
@@ -114,7 +115,7 @@ export function PagedList<Item extends { id: string }>(
           </View>
         }
         ListEmptyComponent={
-          <View style={[styles.row, !children && !query.isPending && styles.headerClearance]}>
+          <View style={styles.row}>
             <ListPlaceholder {...props} />
           </View>
         }
@@ -125,7 +126,12 @@ export function PagedList<Item extends { id: string }>(
         }
       />
       {floatingAction && (
-        <Button icon="add" {...floatingAction} style={[styles.floatingButton, buttonPosition]} />
+        <View
+          style={[styles.floatingArea, buttonPosition]}
+          onLayout={({ nativeEvent }) => setButtonHeight(nativeEvent.layout.height)}
+        >
+          <Button icon="add" {...floatingAction} style={styles.floatingButton} />
+        </View>
       )}
     </View>
   );
@@ -134,6 +140,12 @@ export function PagedList<Item extends { id: string }>(
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   row: { gap: sizes.cardGap, paddingHorizontal: sizes.gutter, paddingBottom: sizes.cardGap },
-  headerClearance: { paddingTop: sizes.headerOverlap },
-  floatingButton: { position: 'absolute', right: sizes.gutter, boxShadow: shadows.floating },
+  floatingArea: {
+    position: 'absolute',
+    left: sizes.gutter,
+    right: sizes.gutter,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  floatingButton: { boxShadow: shadows.floating },
 }));

@@ -53,7 +53,7 @@ export function MessageBubble({
           {text === '' && onOpenMenu && (
             <IconButton
               icon="ellipsis-vertical"
-              label={t('chat.photoActions')}
+              label={t('common.photoActions')}
               color="muted"
               onPress={onOpenMenu}
             />

@@ -1,8 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { sizes } from '@/theme';
 
 import { ErrorState } from '../EmptyState/EmptyState';
 import { Skeleton } from '../Skeleton/Skeleton';
@@ -10,7 +7,8 @@ import { Skeleton } from '../Skeleton/Skeleton';
 type QueryContentProps<Data> = {
   query: UseQueryResult<Data>;
   unavailableMessage?: string;
-  children(data: Data): ReactNode;
+  /** Omit it on a screen that renders something else once it has the data. */
+  children?(data: Data): ReactNode;
 };
 
 /** Renders a query's data, also when its refetch failed, and otherwise its error or a skeleton. */
@@ -20,22 +18,16 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) {
-    return children(query.data);
+    return children?.(query.data);
   }
   if (query.isError) {
     return (
-      <View style={styles.error}>
-        <ErrorState
-          error={query.error}
-          onRetry={query.refetch}
-          unavailableMessage={unavailableMessage}
-        />
-      </View>
+      <ErrorState
+        error={query.error}
+        onRetry={query.refetch}
+        unavailableMessage={unavailableMessage}
+      />
     );
   }
   return <Skeleton cardCount={3} />;
 }
-
-const styles = StyleSheet.create({
-  error: { paddingTop: sizes.headerOverlap },
-});

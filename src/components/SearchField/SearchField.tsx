@@ -70,18 +70,21 @@ export function SearchField({ placeholder, onSearch, autoFocus }: SearchFieldPro
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   field: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    // The shadow is invisible in the dark scheme.
+    borderColor: scheme === 'dark' ? colors.fieldBorder : colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
   input: {
     flex: 1,
     minWidth: 0,
-    height: sizes.control,
+    height: sizes.control - 2,
     fontFamily: fonts.regular,
     fontSize: 14,
     color: colors.text,

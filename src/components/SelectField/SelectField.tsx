@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { containsAllWords } from '@/utils/search';
+
+import { AppText } from '../AppText/AppText';
 import type { Option } from '../Chip/Chip';
 import { Field, FieldButton, type FieldProps } from '../Field/Field';
 import { Column } from '../Layout/Layout';
@@ -13,16 +16,38 @@ type Selection<Value> = {
   onChange(value: Value): void;
 };
 
-export function SelectSheet<Value>({
+type SelectSheetProps<Value> = Omit<SheetProps, 'search'> &
+  Selection<Value> & {
+    /** The placeholder of the search field that a long list of options gets. */
+    searchPlaceholder?: string;
+  };
+
+const MIN_SEARCHABLE_OPTION_COUNT = 9;
+
+function OpenSelectSheet<Value>({
   options,
   value,
   onChange,
+  searchPlaceholder,
   ...sheetProps
-}: SheetProps & Selection<Value>): ReactElement {
+}: SelectSheetProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const search =
+    searchPlaceholder !== undefined && options.length >= MIN_SEARCHABLE_OPTION_COUNT
+      ? { placeholder: searchPlaceholder, onSearch: setSearchText }
+      : undefined;
+  const matches = options.filter(({ label, description = '' }) =>
+    containsAllWords(`${label} ${description}`, searchText),
+  );
+
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} search={search}>
+      {searchText !== '' && matches.length === 0 && (
+        <AppText color="secondary">{t('common.noResultsMessage', { searchText })}</AppText>
+      )}
       <Column role="radiogroup" aria-label={sheetProps.title} gap="sm">
-        {options.map((option) => (
+        {matches.map((option) => (
           <ChoiceRow
             key={String(option.value)}
             role="radio"
@@ -39,6 +64,11 @@ export function SelectSheet<Value>({
       </Column>
     </Sheet>
   );
+}
+
+/** A single choice in a sheet. Closing it clears its search. */
+export function SelectSheet<Value>(props: SelectSheetProps<Value>): ReactElement | null {
+  return props.visible ? <OpenSelectSheet {...props} /> : null;
 }
 
 export function SelectField<Value>({

@@ -1,9 +1,11 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +15,18 @@ import { createStyles, radius, sizes, spacing } from '@/theme';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { Column, Row } from '../Layout/Layout';
+import { SearchField, type SearchFieldProps } from '../SearchField/SearchField';
+import { useRegisterSheet } from './SheetProvider';
 
-export type SheetProps = { visible: boolean; title: string; onClose(): void };
+export type SheetProps = {
+  visible: boolean;
+  title: string;
+  /** Adds a search field. The sheet then has the full height, so its results stay above the keyboard. */
+  search?: SearchFieldProps;
+  onClose(): void;
+};
+
+const FULL_HEIGHT_PROPS = { enableDynamicSizing: false, snapPoints: ['100%'] };
 
 // The library's own backdrop, background and handle have English accessibility labels.
 
@@ -36,17 +48,26 @@ function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-function OpenSheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactElement {
+function OpenSheet({
+  title,
+  search,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const insets = useSafeAreaInsets();
   const titleRef = useRef<View>(null);
-  const padding = { paddingHorizontal: sizes.gutter, paddingBottom: insets.bottom + spacing.xl };
+  const keyboardHeight = useKeyboardState(({ height }) => (search ? height : 0));
+  const padding = {
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.xl,
+  };
 
+  useRegisterSheet();
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => system.interceptBackButton(onClose), [system, onClose]);
 
-  // A sheet is not a native window, so a screen reader would stay on the screen behind it.
   function focusTitle(snapIndex: number): void {
     if (snapIndex >= 0 && titleRef.current) {
       system.moveScreenReaderFocus(titleRef.current);
@@ -55,6 +76,7 @@ function OpenSheet({ title, onClose, children }: PropsWithChildren<SheetProps>):
 
   return (
     <BottomSheet
+      {...(search && FULL_HEIGHT_PROPS)}
       enablePanDownToClose
       accessible={false}
       accessibilityRole={null}
@@ -66,7 +88,7 @@ function OpenSheet({ title, onClose, children }: PropsWithChildren<SheetProps>):
       onChange={focusTitle}
       onClose={onClose}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column
           role="dialog"
           aria-modal
@@ -81,6 +103,7 @@ function OpenSheet({ title, onClose, children }: PropsWithChildren<SheetProps>):
             </View>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
+          {search && <SearchField {...search} />}
           {children}
         </Column>
       </BottomSheetScrollView>
@@ -88,15 +111,20 @@ function OpenSheet({ title, onClose, children }: PropsWithChildren<SheetProps>):
   );
 }
 
+/** The portal is above every screen, also above one that a push or a link opens meanwhile. */
+function FocusedPortal({ children }: PropsWithChildren): ReactElement | null {
+  return useIsFocused() ? <Portal>{children}</Portal> : null;
+}
+
 /**
- * A bottom sheet for pickers and menus. Text input belongs in a Dialog. It unmounts to close,
- * because BottomSheetModal can stay on screen when it is dismissed while it is still opening.
+ * A bottom sheet for pickers and menus. A form belongs in a Dialog. It unmounts to close, because
+ * BottomSheetModal can stay on screen when it is dismissed while it is still opening.
  */
 export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement | null {
   return props.visible ? (
-    <Portal>
+    <FocusedPortal>
       <OpenSheet {...props} />
-    </Portal>
+    </FocusedPortal>
   ) : null;
 }
 

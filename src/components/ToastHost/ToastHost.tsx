@@ -35,8 +35,11 @@ const TOAST_CONFIG: ToastConfig = mapValues(
     },
 );
 
+// Keeps the back button and the other controls of a header reachable.
+const HEADER_ROW_HEIGHT = 64;
+
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_ROW_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import {
   AppText,
   Avatar,
   Badge,
+  Chevron,
   Column,
   Icon,
   Row,
@@ -31,7 +32,7 @@ function MenuRow({ icon, label, count = 0, onPress }: MenuRowProps): ReactElemen
         <AppText variant="label">{label}</AppText>
       </Column>
       {count > 0 && <Badge tone="danger" label={String(count)} />}
-      <Icon name="chevron-forward" size={18} color="secondary" />
+      <Chevron />
     </Touchable>
   );
 }

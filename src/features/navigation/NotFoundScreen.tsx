@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailScreen, EmptyState } from '@/components';
+import { DetailScreen, EmptyState } from '@/components';
 import { useAppSelector } from '@/redux/store';
 
 export function NotFoundScreen(): ReactElement {
@@ -10,14 +10,12 @@ export function NotFoundScreen(): ReactElement {
   const startRoute = useAppSelector(({ session }) => (session.user ? '/' : '/welcome'));
   return (
     <DetailScreen title={t('navigation.notFound.header')}>
-      <Card>
-        <EmptyState
-          icon="help"
-          title={t('navigation.notFound.title')}
-          message={t('navigation.notFound.message')}
-          action={{ label: t('navigation.goToStart'), onPress: () => router.replace(startRoute) }}
-        />
-      </Card>
+      <EmptyState
+        icon="help"
+        title={t('navigation.notFound.title')}
+        message={t('navigation.notFound.message')}
+        action={{ label: t('navigation.goToStart'), onPress: () => router.replace(startRoute) }}
+      />
     </DetailScreen>
   );
 }

@@ -1,8 +1,9 @@
 -- name: CreateNotifications :many
+-- A subquery hides the length of an array, so that PostgreSQL keeps one plan for every length.
 WITH replaced AS (
   DELETE FROM notifications earlier
   WHERE @replaces_earlier::boolean AND earlier.target_id = @target_id::uuid
-    AND earlier.kind = @kind::text AND earlier.user_id = ANY (@recipient_ids::uuid[])
+    AND earlier.kind = @kind::text AND earlier.user_id = ANY ((SELECT @recipient_ids::uuid[])::uuid[])
     AND earlier.user_id IS DISTINCT FROM sqlc.narg(actor_id)::uuid
 ), created AS (
   INSERT INTO notifications (
@@ -13,7 +14,7 @@ WITH replaced AS (
     @kind::text, @category::text, @urgent::boolean, @params::jsonb,
     @target_type::text, @target_id::uuid, @url::text, @now::timestamptz
   FROM active_users u
-  WHERE u.id = ANY (@recipient_ids::uuid[])
+  WHERE u.id = ANY ((SELECT @recipient_ids::uuid[])::uuid[])
     AND u.id IS DISTINCT FROM sqlc.narg(actor_id)::uuid
     AND can_read_record(u.id, @target_type::text, @target_id::uuid, @now::timestamptz)
   RETURNING id, user_id
@@ -111,7 +112,7 @@ JOIN users recipient ON recipient.id = n.user_id AND recipient.deletion_requeste
 JOIN effective_notification_settings settings ON settings.user_id = n.user_id
 LEFT JOIN active_users actor ON actor.id = n.actor_id
 LEFT JOIN buildings b ON b.id = n.building_id
-WHERE n.id = ANY (@ids::uuid[]) AND n.created_at > @created_after::timestamptz
+WHERE n.id = ANY ((SELECT @ids::uuid[])::uuid[]) AND n.created_at > @created_after::timestamptz
   AND can_read_record(n.user_id, n.target_type, n.target_id, @now::timestamptz)
 ORDER BY n.id;
 

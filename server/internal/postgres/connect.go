@@ -7,11 +7,15 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
+	"github.com/samber/lo"
 )
 
 // pgx's default of one connection per CPU leaves them all waiting while commits are flushed.
 const defaultPoolSize = 16
+
+// At PostgreSQL's default random_page_cost of 4, which models a spinning disk, a prepared list query
+// sorts all of a building's rows in place of reading one page from an ordered index.
+var plannerSettings = map[string]string{"random_page_cost": "1.1"}
 
 // Connect opens a connection pool and checks that the server answers.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
@@ -22,9 +26,9 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		configuration.MaxConns = defaultPoolSize
 	}
+	configuration.ConnConfig.RuntimeParams = lo.Assign(plannerSettings, configuration.ConnConfig.RuntimeParams)
 	configuration.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		// Without this codec, every UUID is converted to text and parsed again.
-		pgxuuid.Register(connection.TypeMap())
+		registerUUIDCodec(connection.TypeMap())
 		return nil
 	}
 

@@ -16,13 +16,13 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"gocloud.dev/blob"
-	"gocloud.dev/blob/fileblob"
 	"gocloud.dev/blob/memblob"
 
 	"foyer/dev/fake"
 	"foyer/dev/fixture"
 	"foyer/dev/seed"
 	"foyer/internal/app"
+	"foyer/internal/media"
 )
 
 var (
@@ -105,7 +105,7 @@ func openBucket() (*blob.Bucket, error) {
 	if *isTemporary {
 		return memblob.OpenBucket(nil), nil
 	}
-	return fileblob.OpenBucket(".dev-storage", &fileblob.Options{CreateDir: true, NoTempDir: true})
+	return media.OpenDirectoryBucket(".dev-storage")
 }
 
 func readLogins() (logins seed.Logins, err error) {

@@ -16,11 +16,11 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gocloud.dev/blob/fileblob"
 
 	"foyer/dev/process"
 	"foyer/dev/seed"
 	"foyer/internal/app"
+	"foyer/internal/media"
 	"foyer/internal/servertest"
 )
 
@@ -51,7 +51,7 @@ func runDocumentedCommands(t *testing.T, heading, databaseURL, storageDirectory,
 func TestRestoredInstallationServesEveryRecordAndFile(t *testing.T) {
 	ctx := t.Context()
 	storage, restoredStorage, backup := t.TempDir(), filepath.Join(t.TempDir(), "files"), filepath.Join(t.TempDir(), "backup")
-	original := servertest.CreateServer(t, func(options *app.Options) { options.Bucket = lo.Must(fileblob.OpenBucket(storage, nil)) })
+	original := servertest.CreateServer(t, func(options *app.Options) { options.Bucket = lo.Must(media.OpenDirectoryBucket(storage)) })
 	var logins seed.Logins
 	require.NoError(t, json.Unmarshal(lo.Must(os.ReadFile("../../dev/logins.json")), &logins))
 	seed.Run(ctx, original.App, original.Clock, logins)

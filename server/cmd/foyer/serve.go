@@ -17,6 +17,7 @@ import (
 
 	"foyer/internal/app"
 	"foyer/internal/config"
+	"foyer/internal/media"
 )
 
 func runServe(ctx context.Context, _ []string) error {
@@ -64,8 +65,7 @@ func openBucket(ctx context.Context, storageURL string) (*blob.Bucket, error) {
 		return nil, err
 	}
 	if location.Scheme == fileblob.Scheme {
-		// A temporary file outside the directory could not be renamed across file systems.
-		return fileblob.OpenBucket(location.Host+location.Path, &fileblob.Options{CreateDir: true, DirFileMode: 0o700, NoTempDir: true})
+		return media.OpenDirectoryBucket(location.Host + location.Path)
 	}
 	bucket, err := blob.OpenBucket(ctx, storageURL)
 	if err != nil {

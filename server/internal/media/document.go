@@ -7,7 +7,6 @@ import (
 
 	"github.com/gabriel-vasile/mimetype"
 	"github.com/google/uuid"
-	"gocloud.dev/blob"
 
 	"foyer/internal/apperr"
 )
@@ -33,13 +32,6 @@ func (s *Service) storeDocument(ctx context.Context, key uuid.UUID, content io.R
 	if !slices.ContainsFunc(documentMimeTypes, detectedType.Is) {
 		return storedContent{}, apperr.NewInvalidField("file", "file_type_unsupported")
 	}
-	path := getOriginalPath(key)
-	if err := s.bucket.Upload(ctx, path, content, &blob.WriterOptions{ContentType: detectedType.String()}); err != nil {
-		return storedContent{}, err
-	}
-	attributes, err := s.bucket.Attributes(ctx, path)
-	if err != nil {
-		return storedContent{}, err
-	}
-	return storedContent{mimeType: detectedType.String(), sizeBytes: attributes.Size}, nil
+	sizeBytes, err := s.writeObject(ctx, getOriginalPath(key), detectedType.String(), content)
+	return storedContent{mimeType: detectedType.String(), sizeBytes: sizeBytes}, err
 }

@@ -10,7 +10,6 @@ import (
 	"github.com/gabriel-vasile/mimetype"
 	"github.com/google/uuid"
 	"github.com/kovidgoyal/imaging"
-	"gocloud.dev/blob"
 
 	"foyer/internal/apperr"
 )
@@ -43,12 +42,11 @@ func (s *Service) storePhoto(ctx context.Context, key uuid.UUID, content io.Read
 	if err != nil {
 		return storedContent{}, err
 	}
-	options := &blob.WriterOptions{ContentType: photoMimeType}
-	if err := s.bucket.WriteAll(ctx, getThumbnailPath(key), thumbnail, options); err != nil {
+	if _, err := s.writeObject(ctx, getThumbnailPath(key), photoMimeType, bytes.NewReader(thumbnail)); err != nil {
 		return storedContent{}, err
 	}
-	err = s.bucket.WriteAll(ctx, getOriginalPath(key), original, options)
-	return storedContent{mimeType: photoMimeType, sizeBytes: int64(len(original))}, err
+	sizeBytes, err := s.writeObject(ctx, getOriginalPath(key), photoMimeType, bytes.NewReader(original))
+	return storedContent{mimeType: photoMimeType, sizeBytes: sizeBytes}, err
 }
 
 // reencodePhoto applies the EXIF orientation and encodes the pixels alone, which drops all

@@ -63,10 +63,14 @@ func (h *Handler) insertFlag(ctx context.Context, tx *postgres.Tx, body *api.Cre
 	return h.notifyReaders(ctx, tx, flagID, target.buildingID, body)
 }
 
+// notifyReaders refuses a flag that nobody can read, so that its reporter does not wait for a review.
 func (h *Handler) notifyReaders(ctx context.Context, tx *postgres.Tx, flagID, buildingID uuid.UUID, body *api.CreateFlagRequest) error {
 	readerIDs, err := tx.ListFlagReaderIDs(ctx, flagID)
 	if err != nil {
 		return err
+	}
+	if len(readerIDs) == 0 {
+		return apperr.NewConflict("flag_without_reviewer", "the building has no property manager other than the flagged person")
 	}
 	h.Hub.PublishChanges(tx, readerIDs, api.ResourceFlags, api.ResourceCounts)
 	return h.Notifications.Notify(ctx, tx, notifications.Event{

@@ -135,3 +135,12 @@ func TestCreateFlagPrefersSharedBuildingWithAnotherPropertyManager(t *testing.T)
 
 	assert.Len(t, listFlags(secondManager), 1)
 }
+
+func TestCreateFlagRejectsFlagOnOnlyPropertyManager(t *testing.T) {
+	env := createEnvironment(t)
+
+	response := postFlag(env.reporter, api.FlagTargetTypeMember, env.manager.ID)
+
+	assert.Equal(t, "flag_without_reviewer", response.GetProblem().Reason)
+	assert.Empty(t, listFlags(env.building.CreatePropertyManager()))
+}

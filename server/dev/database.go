@@ -27,12 +27,12 @@ func selectDatabase(isTemporary bool) (fixture.Database, error) {
 
 // openDatabase creates the database if necessary and migrates it.
 func openDatabase(ctx context.Context, database fixture.Database) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, database.GetURL())
+	pool, err := postgres.Connect(ctx, database.GetURL())
 	if err != nil {
-		return nil, err
-	}
-	if pool.Ping(ctx) != nil {
 		if err := database.Create(ctx); err != nil {
+			return nil, err
+		}
+		if pool, err = postgres.Connect(ctx, database.GetURL()); err != nil {
 			return nil, err
 		}
 	}

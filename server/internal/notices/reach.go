@@ -4,8 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/collate"
-	"golang.org/x/text/language"
 
 	"foyer/internal/api"
 	"foyer/internal/apperr"
@@ -64,8 +62,6 @@ func (h *Handler) RemindUnreadMembers(ctx context.Context, request api.RemindUnr
 
 func (h *Handler) getReach(ctx context.Context, noticeID uuid.UUID) (api.NoticeReach, error) {
 	row, err := h.Store.GetNoticeReach(ctx, noticeID)
-	// Numeric collation puts "Flat 2" before "Flat 10".
-	collate.New(language.Und, collate.Numeric).SortStrings(row.UnitsWithoutApp)
 	return api.NoticeReach{
 		ReadUnitCount:   row.ReadUnitCount,
 		UnreadUnitCount: row.UnreadUnitCount,

@@ -26,13 +26,13 @@ func (h *Handler) ListArticles(ctx context.Context, request api.ListArticlesRequ
 		return nil, err
 	}
 	rows, err := h.Store.ListArticles(ctx, db.ListArticlesParams{
-		UserID:    authz.GetActor(ctx).UserID,
-		Now:       h.Now(),
-		Audience:  (*string)(params.Audience),
-		Topic:     (*string)(params.Topic),
-		OnlySaved: lo.FromPtr(params.Saved),
-		Terms:     strings.TrimSpace(lo.FromPtr(params.Q)),
-		AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
+		UserID:     authz.GetActor(ctx).UserID,
+		Now:        h.Now(),
+		Audience:   (*string)(params.Audience),
+		Topic:      (*string)(params.Topic),
+		OnlySaved:  lo.FromPtr(params.Saved),
+		SearchText: strings.TrimSpace(lo.FromPtr(params.Q)),
+		AfterTime:  page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
 	if err != nil {
 		return nil, err

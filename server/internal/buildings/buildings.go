@@ -3,6 +3,7 @@ package buildings
 import (
 	"context"
 	"encoding/json"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -15,7 +16,7 @@ import (
 
 // ListBuildings returns the actor's buildings by name.
 func (h *Handler) ListBuildings(ctx context.Context, request api.ListBuildingsRequestObject) (api.ListBuildingsResponseObject, error) {
-	params := request.Params
+	params, searchText := request.Params, strings.TrimSpace(lo.FromPtr(request.Params.Q))
 	page, err := pagination.Parse(params.Cursor, params.Limit, pagination.TextKey{})
 	if err != nil {
 		return nil, err
@@ -23,7 +24,7 @@ func (h *Handler) ListBuildings(ctx context.Context, request api.ListBuildingsRe
 	roles := lo.Ternary(lo.FromPtr(params.Managed), []api.Role{api.RolePropertyManager}, authz.AllRoles)
 	buildingIDs := authz.GetActor(ctx).ListBuildingIDs(roles...)
 	rows, err := h.Store.ListBuildingSummaries(ctx, db.ListBuildingSummariesParams{
-		BuildingIDs: buildingIDs, Terms: lo.FromPtr(params.Q),
+		BuildingIDs: buildingIDs, SearchText: searchText,
 		AfterName: page.After.Text, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
 	if err != nil {
@@ -33,7 +34,7 @@ func (h *Handler) ListBuildings(ctx context.Context, request api.ListBuildingsRe
 		return pagination.TextKey{Text: row.Name, ID: row.ID}
 	})
 
-	hasTotals := lo.FromPtr(params.Managed) && lo.FromPtr(params.Q) == "" && lo.FromPtr(params.Cursor) == ""
+	hasTotals := lo.FromPtr(params.Managed) && searchText == "" && lo.FromPtr(params.Cursor) == ""
 	if !hasTotals {
 		buildingIDs = lo.Map(rows, func(row db.ListBuildingSummariesRow, _ int) uuid.UUID { return row.ID })
 	}

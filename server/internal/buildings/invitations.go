@@ -3,6 +3,7 @@ package buildings
 import (
 	"context"
 	"math"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -22,13 +23,13 @@ func (h *Handler) ListInvitations(ctx context.Context, request api.ListInvitatio
 	if err := authz.GetActor(ctx).RequirePropertyManager(request.ID); err != nil {
 		return nil, err
 	}
-	params, terms := request.Params, lo.FromPtr(request.Params.Q)
+	params, searchText := request.Params, strings.TrimSpace(lo.FromPtr(request.Params.Q))
 	page, err := pagination.Parse[int64](params.Cursor, params.Limit, math.MaxInt64)
 	if err != nil {
 		return nil, err
 	}
 	rows, err := h.Store.ListInvitations(ctx, db.ListInvitationsParams{
-		BuildingID: request.ID, Status: (*string)(params.Status), Terms: terms, CodePrefix: auth.NormalizeCode(terms),
+		BuildingID: request.ID, Status: (*string)(params.Status), SearchText: searchText, CodePrefix: auth.NormalizeCode(searchText),
 		Now: h.Now(), BeforeSerialNumber: page.After, RowLimit: page.RowLimit,
 	})
 	rows, nextCursor := pagination.Split(page, rows, func(row db.ListInvitationsRow) int64 { return row.Invitation.SerialNumber })

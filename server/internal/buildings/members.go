@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -28,7 +29,7 @@ func (h *Handler) ListMembers(ctx context.Context, request api.ListMembersReques
 		return nil, err
 	}
 	rows, err := h.Store.ListMemberDetails(ctx, db.ListMemberDetailsParams{
-		BuildingID: request.ID, Role: (*string)(params.Role), Terms: lo.FromPtr(params.Q),
+		BuildingID: request.ID, Role: (*string)(params.Role), SearchText: strings.TrimSpace(lo.FromPtr(params.Q)),
 		CanSeeUnit: actor.IsStaff(request.ID), CanSeeEmail: actor.HasRole(request.ID, api.RolePropertyManager),
 		AfterName: page.After.Text, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})

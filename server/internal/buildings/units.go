@@ -2,6 +2,7 @@ package buildings
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -25,7 +26,7 @@ func (h *Handler) ListUnits(ctx context.Context, request api.ListUnitsRequestObj
 		return nil, err
 	}
 	rows, err := h.Store.ListBuildingUnits(ctx, db.ListBuildingUnitsParams{
-		BuildingID: request.ID, Terms: lo.FromPtr(request.Params.Q),
+		BuildingID: request.ID, SearchText: strings.TrimSpace(lo.FromPtr(request.Params.Q)),
 		AfterLabel: page.After.Text, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
 	if err != nil {

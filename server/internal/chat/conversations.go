@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -25,7 +26,7 @@ func (h *Handler) ListConversations(ctx context.Context, request api.ListConvers
 		return nil, err
 	}
 	rows, err := h.Store.ListConversations(ctx, db.ListConversationsParams{
-		UserID: actor.UserID, Search: lo.FromPtr(request.Params.Q),
+		UserID: actor.UserID, SearchText: strings.TrimSpace(lo.FromPtr(request.Params.Q)),
 		AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
 	if err != nil {

@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"strings"
 
 	"github.com/samber/lo"
 
@@ -21,7 +22,7 @@ func (h *Handler) ListRecipients(ctx context.Context, request api.ListRecipients
 	rows, err := h.Store.ListMessageRecipients(ctx, db.ListMessageRecipientsParams{
 		UserID:      actor.UserID,
 		BuildingIDs: actor.ListBuildingIDs(authz.AllRoles...),
-		Search:      lo.FromPtr(request.Params.Q),
+		SearchText:  strings.TrimSpace(lo.FromPtr(request.Params.Q)),
 		AfterName:   page.After.Text,
 		AfterID:     page.After.ID,
 		RowLimit:    page.RowLimit,

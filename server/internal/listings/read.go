@@ -2,6 +2,7 @@ package listings
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -37,15 +38,15 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 
 func (h *Handler) listRows(ctx context.Context, params api.ListListingsParams, page pagination.Page[pagination.TimeKey]) ([]db.ListingDetail, error) {
 	userID := authz.GetActor(ctx).UserID
-	kind, category, searchTerms := (*string)(params.Kind), (*string)(params.Category), lo.FromPtr(params.Q)
+	kind, category, searchText := (*string)(params.Kind), (*string)(params.Category), strings.TrimSpace(lo.FromPtr(params.Q))
 	if lo.FromPtr(params.Mine) {
 		return h.Store.ListOwnListings(ctx, db.ListOwnListingsParams{
-			UserID: userID, BuildingID: params.BuildingID, Kind: kind, Category: category, SearchTerms: searchTerms,
+			UserID: userID, BuildingID: params.BuildingID, Kind: kind, Category: category, SearchText: searchText,
 			AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
 		})
 	}
 	return h.Store.ListOpenListings(ctx, db.ListOpenListingsParams{
-		UserID: userID, BuildingID: params.BuildingID, Kind: kind, Category: category, SearchTerms: searchTerms,
+		UserID: userID, BuildingID: params.BuildingID, Kind: kind, Category: category, SearchText: searchText,
 		AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit, Now: h.Now(),
 	})
 }

@@ -36,7 +36,7 @@ func TestListListingsSearchesWordPrefixesIgnoringCaseAndAccents(t *testing.T) {
 		"stairs tab":  {"Cafe table"},
 		"schrank":     {},
 		"cafe garage": {},
-		"&|!:*'":      {"Cafe table", "Großer Kühlschrank"},
+		"&|!:*'":      {},
 	} {
 		assert.Equal(t, expected, listTitles(env.neighbor, "q="+url.QueryEscape(terms)), terms)
 		assert.Equal(t, expected, listTitles(env.author, "mine=true&q="+url.QueryEscape(terms)), terms)

@@ -8,9 +8,9 @@ WHERE s.user_id = @user_id AND s.published_at <= @now::timestamptz
   AND (NOT @only_saved::boolean OR s.id = ANY (ARRAY(
     SELECT b.article_id FROM article_bookmarks b WHERE b.user_id = @user_id
   )))
-  AND (@terms::text = '' OR s.id IN (
+  AND (@search_text::text = '' OR s.id IN (
     SELECT t.article_id FROM article_translations t
-    WHERE t.search_vector @@ (SELECT to_search_query(@terms::text))
+    WHERE t.search_vector @@ (SELECT to_search_query(@search_text::text))
   ))
 ORDER BY s.published_at DESC, s.id DESC
 LIMIT @row_limit::int;

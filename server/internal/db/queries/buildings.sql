@@ -1,7 +1,7 @@
 -- name: ListBuildingSummaries :many
 SELECT id, name, street, time_zone, photo_key FROM buildings
 WHERE id = ANY (@building_ids::uuid[])
-  AND coalesce(address_vector @@ (SELECT to_search_query(@terms::text)), true)
+  AND (@search_text::text = '' OR address_vector @@ (SELECT to_search_query(@search_text::text)))
   AND (name, id) > (@after_name::text, @after_id::uuid)
 ORDER BY name, id
 LIMIT @row_limit::integer;

@@ -7,10 +7,10 @@ LEFT JOIN active_users redeemer ON redeemer.id = i.used_by
 WHERE i.building_id = @building_id AND i.serial_number < @before_serial_number
   AND coalesce(get_invitation_status(i, @now::timestamptz) = sqlc.narg(status)::text, true)
   AND (
-    @terms::text = ''
-    OR starts_with(i.code, @code_prefix::text)
-    OR u.label_vector @@ (SELECT to_search_query(@terms::text))
-    OR redeemer.name_vector @@ (SELECT to_search_query(@terms::text))
+    @search_text::text = ''
+    OR starts_with(i.code, nullif(@code_prefix::text, ''))
+    OR u.label_vector @@ (SELECT to_search_query(@search_text::text))
+    OR redeemer.name_vector @@ (SELECT to_search_query(@search_text::text))
   )
 ORDER BY i.serial_number DESC
 LIMIT @row_limit::integer;

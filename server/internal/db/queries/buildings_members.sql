@@ -1,15 +1,15 @@
 -- name: ListMemberDetails :many
--- terms matches only the columns that the caller may see.
+-- search_text matches only the columns that the caller may see.
 SELECT * FROM member_details m
 WHERE m.building_id = @building_id
   AND m.role = coalesce(sqlc.narg(role)::text, m.role)
   AND (
-    (SELECT to_search_query(@terms::text)) IS NULL
+    @search_text::text = ''
     OR (
       m.name_vector
       || CASE WHEN @can_see_unit::boolean THEN m.unit_vector ELSE '' END
       || CASE WHEN @can_see_email::boolean THEN m.email_vector ELSE '' END
-    ) @@ (SELECT to_search_query(@terms::text))
+    ) @@ (SELECT to_search_query(@search_text::text))
   )
   AND (m.display_name COLLATE natural_order, m.id) > (@after_name::text, @after_id::uuid)
 ORDER BY m.display_name COLLATE natural_order, m.id

@@ -1,7 +1,7 @@
 -- name: ListBuildingUnits :many
 SELECT id, building_id, label FROM units
 WHERE building_id = @building_id
-  AND coalesce(label_vector @@ (SELECT to_search_query(@terms::text)), true)
+  AND (@search_text::text = '' OR label_vector @@ (SELECT to_search_query(@search_text::text)))
   AND (label, id) > (@after_label::text, @after_id::uuid)
 ORDER BY label, id
 LIMIT @row_limit::integer;

@@ -4,8 +4,8 @@ SELECT * FROM conversation_summaries
 WHERE user_id = @user_id
   AND (last_message_at, conversation_id) < (@after_time::timestamptz, @after_id::uuid)
   AND (
-    (SELECT to_search_query(@search::text)) IS NULL
-    OR to_search_vector(peer_name) @@ (SELECT to_search_query(@search::text))
+    @search_text::text = ''
+    OR to_search_vector(peer_name) @@ (SELECT to_search_query(@search_text::text))
   )
 ORDER BY last_message_at DESC, conversation_id DESC
 LIMIT @row_limit::integer;

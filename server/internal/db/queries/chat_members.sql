@@ -7,8 +7,8 @@ JOIN active_users u ON u.id = m.user_id
 WHERE m.building_id = ANY (@building_ids::uuid[]) AND u.id <> @user_id
   AND (lower(u.display_name), u.id) > (@after_name::text, @after_id::uuid)
   AND (
-    (SELECT to_search_query(@search::text)) IS NULL
-    OR u.name_vector @@ (SELECT to_search_query(@search::text))
+    @search_text::text = ''
+    OR u.name_vector @@ (SELECT to_search_query(@search_text::text))
   )
 ORDER BY lower(u.display_name), u.id, m.is_staff DESC, m.created_at, m.id
 LIMIT @row_limit::integer;

@@ -8,7 +8,7 @@ CROSS JOIN LATERAL (
   WHERE l.building_id = m.building_id AND l.status = 'open' AND l.expires_at > @now::timestamptz
     AND coalesce(l.kind = sqlc.narg(kind)::text, true)
     AND coalesce(l.category = sqlc.narg(category)::text, true)
-    AND coalesce(l.search_vector @@ (SELECT to_search_query(@search_terms::text)), true)
+    AND (@search_text::text = '' OR l.search_vector @@ (SELECT to_search_query(@search_text::text)))
     AND (l.created_at, l.id) < (@after_time::timestamptz, @after_id::uuid)
   ORDER BY l.created_at DESC, l.id DESC
   LIMIT @row_limit::int
@@ -26,7 +26,7 @@ WHERE l.author_id = @user_id
   AND coalesce(l.building_id = sqlc.narg(building_id)::uuid, true)
   AND coalesce(l.kind = sqlc.narg(kind)::text, true)
   AND coalesce(l.category = sqlc.narg(category)::text, true)
-  AND coalesce(l.search_vector @@ (SELECT to_search_query(@search_terms::text)), true)
+  AND (@search_text::text = '' OR l.search_vector @@ (SELECT to_search_query(@search_text::text)))
   AND (l.created_at, l.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY l.created_at DESC, l.id DESC
 LIMIT @row_limit::int;

@@ -45,7 +45,7 @@ func (h *Handler) announceArticle(ctx context.Context, tx *postgres.Tx, article 
 	if err := tx.MarkArticleAnnounced(ctx, article.ID); err != nil {
 		return err
 	}
-	readerIDs, err := h.listReaderIDs(ctx, tx, article.ID)
+	readerIDs, err := h.listReaderIDs(ctx, tx, article)
 	if err != nil {
 		return err
 	}
@@ -73,9 +73,14 @@ func (h *Handler) announceArticle(ctx context.Context, tx *postgres.Tx, article 
 	})
 }
 
-// listReaderIDs returns the users who can read the article now.
-func (h *Handler) listReaderIDs(ctx context.Context, tx *postgres.Tx, articleID uuid.UUID) ([]uuid.UUID, error) {
-	return tx.ListArticleReaderIDs(ctx, db.ListArticleReaderIDsParams{ArticleID: articleID, Now: h.Now()})
+// listReaderIDs returns the users who can read the article now. Only a published article needs a
+// scan of the company's memberships.
+func (h *Handler) listReaderIDs(ctx context.Context, tx *postgres.Tx, article db.Article) ([]uuid.UUID, error) {
+	now := h.Now()
+	if getStatus(article.PublishedAt, now) != api.ArticleStatusPublished {
+		return tx.ListArticleEditorIDs(ctx)
+	}
+	return tx.ListArticleReaderIDs(ctx, db.ListArticleReaderIDsParams{ArticleID: article.ID, Now: now})
 }
 
 // selectTitle returns the title in locale, or else in the other language.

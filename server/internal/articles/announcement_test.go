@@ -27,6 +27,25 @@ func TestPublishingNotifiesAudienceOfEveryBuildingExceptPublisher(t *testing.T) 
 	assert.Empty(t, f.manager.ListNotificationKinds())
 }
 
+func TestPublishingRefreshesFeedsOfAudience(t *testing.T) {
+	f := createFixture(t)
+	socket := f.resident.OpenSocket()
+
+	f.createArticle("Airing")
+	f.RunJobs()
+
+	assert.Contains(t, servertest.WaitForEvent[api.ChangedEvent](socket, "changed").Resources, api.ResourceArticles)
+}
+
+func TestDraftRefreshesListsOfEveryPropertyManager(t *testing.T) {
+	f := createFixture(t)
+	socket := f.CreateBuilding().CreatePropertyManager().OpenSocket()
+
+	f.createArticle("Airing", withoutPublication)
+
+	assert.Contains(t, servertest.WaitForEvent[api.ChangedEvent](socket, "changed").Resources, api.ResourceArticles)
+}
+
 func TestPublishingDraftNotifiesAudience(t *testing.T) {
 	f := createFixture(t)
 

@@ -56,8 +56,9 @@ func (h *Handler) insertArticle(ctx context.Context, tx *postgres.Tx, body *api.
 	if err := h.storeContent(ctx, tx, article, body.Translations); err != nil {
 		return article, err
 	}
-	readerIDs, err := h.listReaderIDs(ctx, tx, article.ID)
-	h.Hub.PublishChanges(tx, readerIDs, api.ResourceArticles)
+	// The announcement refreshes the feeds of the other readers.
+	editorIDs, err := tx.ListArticleEditorIDs(ctx)
+	h.Hub.PublishChanges(tx, editorIDs, api.ResourceArticles)
 	return article, err
 }
 
@@ -90,7 +91,7 @@ func (h *Handler) UpdateArticle(ctx context.Context, request api.UpdateArticleRe
 }
 
 func (h *Handler) replaceArticle(ctx context.Context, tx *postgres.Tx, previous db.Article, body *api.UpdateArticleRequest) (db.Article, error) {
-	previousReaderIDs, err := h.listReaderIDs(ctx, tx, previous.ID)
+	previousReaderIDs, err := h.listReaderIDs(ctx, tx, previous)
 	if err != nil {
 		return previous, err
 	}
@@ -112,7 +113,7 @@ func (h *Handler) replaceArticle(ctx context.Context, tx *postgres.Tx, previous 
 		h.Hub.PublishChanges(tx, previousReaderIDs, api.ResourceArticles)
 		return article, nil
 	}
-	readerIDs, err := h.listReaderIDs(ctx, tx, article.ID)
+	readerIDs, err := h.listReaderIDs(ctx, tx, article)
 	h.Hub.PublishChanges(tx, slices.Concat(previousReaderIDs, readerIDs), visibilityResources...)
 	return article, err
 }
@@ -123,10 +124,11 @@ func (h *Handler) DeleteArticle(ctx context.Context, request api.DeleteArticleRe
 		return nil, err
 	}
 	return api.DeleteArticle204Response{}, h.Store.RunInTx(ctx, func(tx *postgres.Tx) error {
-		if _, err := tx.LockArticle(ctx, request.ID); err != nil {
+		article, err := tx.LockArticle(ctx, request.ID)
+		if err != nil {
 			return err
 		}
-		readerIDs, err := h.listReaderIDs(ctx, tx, request.ID)
+		readerIDs, err := h.listReaderIDs(ctx, tx, article)
 		if err != nil {
 			return err
 		}

@@ -27,7 +27,7 @@ func (h *Handler) ListBlockedUsers(ctx context.Context, request api.ListBlockedU
 		return nil, err
 	}
 	rows, nextCursor := pagination.Split(page, rows, func(row db.ListBlockedUsersRow) pagination.TextKey {
-		return pagination.TextKey{Text: row.SortName, ID: row.ID}
+		return pagination.TextKey{Text: row.DisplayName, ID: row.ID}
 	})
 	items := lo.Map(rows, func(row db.ListBlockedUsersRow, _ int) api.Person {
 		return api.Person{ID: row.ID, DisplayName: row.DisplayName}

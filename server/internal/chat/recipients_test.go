@@ -53,11 +53,12 @@ func TestListRecipientsSearchIgnoresCaseAndAccents(t *testing.T) {
 func TestListRecipientsPaginatesByName(t *testing.T) {
 	chat := createChat(t)
 	chat.building.CreateMember("Zoe", api.RoleOwner, "3C")
+	chat.building.CreateMember("Özlem", api.RoleOwner, "4D")
 	chat.building.CreateMember("anna", api.RolePropertyManager, "")
 
 	firstPage := listRecipients(chat.maria, "?limit=2")
 	secondPage := listRecipients(chat.maria, "?limit=2&cursor="+*firstPage.NextCursor)
 
 	assert.Equal(t, []string{"anna", "Lena"}, listNames(firstPage))
-	assert.Equal(t, []string{"Zoe"}, listNames(secondPage))
+	assert.Equal(t, []string{"Özlem", "Zoe"}, listNames(secondPage))
 }

@@ -41,7 +41,8 @@ WHERE s.id = @id AND s.user_id = @user_id
   AND can_read_record(s.user_id, 'article', s.id, @now::timestamptz);
 
 -- name: ListRelatedArticleCandidates :many
--- The newest articles of each of the topics and the newest of any topic, newest first.
+-- The newest articles of each of the topics and the newest of any topic, newest first. The
+-- subquery around topics hides their number; otherwise PostgreSQL plans each execution again.
 SELECT s.* FROM article_summaries s
 WHERE s.user_id = @user_id AND s.id = ANY (ARRAY(
   SELECT unnest(ARRAY(
@@ -51,7 +52,7 @@ WHERE s.user_id = @user_id AND s.id = ANY (ARRAY(
     ORDER BY same.published_at DESC, same.id DESC
     LIMIT @count_per_topic::int
   ))
-  FROM (SELECT unnest(@topics::text[]) AS topic) requested
+  FROM (SELECT unnest((SELECT @topics::text[])) AS topic) requested
   UNION (
     SELECT newest.id FROM article_summaries newest
     WHERE newest.user_id = @user_id AND newest.published_at <= @now::timestamptz

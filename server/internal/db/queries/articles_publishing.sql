@@ -73,6 +73,9 @@ LIMIT @row_limit::int;
 SELECT DISTINCT user_id FROM article_readers
 WHERE article_id = @article_id AND readable_from <= @now::timestamptz;
 
+-- name: ListArticleEditorIDs :many
+SELECT DISTINCT user_id FROM memberships WHERE role = 'property_manager';
+
 -- name: LockUnannouncedArticle :one
 SELECT * FROM articles
 WHERE published_at <= @now::timestamptz AND announced_at IS DISTINCT FROM published_at

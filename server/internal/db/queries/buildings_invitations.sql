@@ -1,19 +1,29 @@
 -- name: ListInvitations :many
+-- Selects the page first, so that only its rows are joined.
 SELECT sqlc.embed(i), get_invitation_status(i, @now::timestamptz)::text AS status,
   u.label AS unit_label, redeemer.id AS redeemer_id, redeemer.display_name AS redeemer_name
 FROM invitations i
 LEFT JOIN units u ON u.id = i.unit_id
 LEFT JOIN active_users redeemer ON redeemer.id = i.used_by
-WHERE i.building_id = @building_id AND i.serial_number < @before_serial_number
-  AND coalesce(get_invitation_status(i, @now::timestamptz) = sqlc.narg(status)::text, true)
-  AND (
-    @search_text::text = ''
-    OR starts_with(i.code, nullif(@code_prefix::text, ''))
-    OR u.label_vector @@ (SELECT to_search_query(@search_text::text))
-    OR redeemer.name_vector @@ (SELECT to_search_query(@search_text::text))
-  )
-ORDER BY i.serial_number DESC
-LIMIT @row_limit::integer;
+WHERE i.id = ANY (ARRAY(
+  SELECT page.id FROM invitations page
+  WHERE page.building_id = @building_id AND page.serial_number < @before_serial_number
+    AND (
+      sqlc.narg(status)::text IS NULL
+      OR get_invitation_status(page, @now::timestamptz) = sqlc.narg(status)::text
+    )
+    AND (
+      @search_text::text = ''
+      OR starts_with(page.code, nullif(@code_prefix::text, ''))
+      OR (SELECT s.label_vector FROM units s WHERE s.id = page.unit_id)
+        @@ (SELECT to_search_query(@search_text::text))
+      OR (SELECT s.name_vector FROM active_users s WHERE s.id = page.used_by)
+        @@ (SELECT to_search_query(@search_text::text))
+    )
+  ORDER BY page.serial_number DESC
+  LIMIT @row_limit::integer
+))
+ORDER BY i.serial_number DESC;
 
 -- name: GetInvitation :one
 SELECT sqlc.embed(i), get_invitation_status(i, @now::timestamptz)::text AS status,

@@ -1,19 +1,25 @@
 -- name: ListMemberDetails :many
--- search_text matches only the columns that the caller may see.
-SELECT * FROM member_details m
-WHERE m.building_id = @building_id
-  AND m.role = coalesce(sqlc.narg(role)::text, m.role)
-  AND (
-    @search_text::text = ''
-    OR (
-      m.name_vector
-      || CASE WHEN @can_see_unit::boolean THEN m.unit_vector ELSE '' END
-      || CASE WHEN @can_see_email::boolean THEN m.email_vector ELSE '' END
-    ) @@ (SELECT to_search_query(@search_text::text))
-  )
-  AND (m.display_name COLLATE natural_order, m.id) > (@after_name::text, @after_id::uuid)
-ORDER BY m.display_name COLLATE natural_order, m.id
-LIMIT @row_limit::integer;
+-- Selects the page first, so that only a search reads the other members' units. search_text matches
+-- only the columns that the caller may see.
+SELECT d.* FROM member_details d
+WHERE d.id = ANY (ARRAY(
+  SELECT m.id FROM memberships m
+  JOIN users u ON u.id = m.user_id AND u.deletion_requested_at IS NULL
+  WHERE m.building_id = @building_id
+    AND m.role = coalesce(sqlc.narg(role)::text, m.role)
+    AND (
+      @search_text::text = ''
+      OR (
+        u.name_vector
+        || coalesce((SELECT s.label_vector FROM units s WHERE s.id = m.unit_id AND @can_see_unit::boolean), '')
+        || CASE WHEN @can_see_email::boolean THEN u.email_vector ELSE '' END
+      ) @@ (SELECT to_search_query(@search_text::text))
+    )
+    AND (u.display_name COLLATE natural_order, m.id) > (@after_name::text, @after_id::uuid)
+  ORDER BY u.display_name COLLATE natural_order, m.id
+  LIMIT @row_limit::integer
+))
+ORDER BY d.display_name COLLATE natural_order, d.id;
 
 -- name: GetMemberDetails :one
 SELECT * FROM member_details WHERE id = @id;

@@ -1,24 +1,34 @@
 -- name: ListMessageRecipients :many
 -- A user with several shared memberships appears once, as staff if any of them is a staff role.
-SELECT DISTINCT ON (lower(u.display_name), u.id)
-  u.id, u.display_name, lower(u.display_name) AS sort_name, m.role, m.building_id
-FROM memberships m
-JOIN active_users u ON u.id = m.user_id
-WHERE m.building_id = ANY (@building_ids::uuid[]) AND u.id <> @user_id
-  AND (lower(u.display_name), u.id) > (@after_name::text, @after_id::uuid)
-  AND (
-    @search_text::text = ''
-    OR u.name_vector @@ (SELECT to_search_query(@search_text::text))
-  )
-ORDER BY lower(u.display_name), u.id, m.is_staff DESC, m.created_at, m.id
-LIMIT @row_limit::integer;
+SELECT page.id, page.display_name, shared.role, shared.building_id
+FROM (
+  SELECT u.id, u.display_name FROM active_users u
+  WHERE u.id = ANY (ARRAY(
+      SELECT neighbor.user_id FROM memberships neighbor
+      WHERE neighbor.building_id IN (SELECT own.building_id FROM memberships own WHERE own.user_id = @user_id)
+    ))
+    AND u.id <> @user_id
+    AND (u.display_name COLLATE natural_order, u.id) > (@after_name::text, @after_id::uuid)
+    AND (@search_text::text = '' OR u.name_vector @@ (SELECT to_search_query(@search_text::text)))
+  ORDER BY u.display_name COLLATE natural_order, u.id
+  LIMIT @row_limit::integer
+) page
+JOIN memberships shared ON shared.id = (
+  SELECT m.id FROM memberships m
+  JOIN memberships own USING (building_id)
+  WHERE m.user_id = page.id AND own.user_id = @user_id
+  ORDER BY m.is_staff DESC, m.created_at, m.id
+  LIMIT 1
+)
+ORDER BY page.display_name COLLATE natural_order, page.id;
 
 -- name: ListBlockedUsers :many
-SELECT u.id, u.display_name, lower(u.display_name) AS sort_name
+SELECT u.id, u.display_name
 FROM blocks b
 JOIN active_users u ON u.id = b.blocked_id
-WHERE b.blocker_id = @user_id AND (lower(u.display_name), u.id) > (@after_name::text, @after_id::uuid)
-ORDER BY lower(u.display_name), u.id
+WHERE b.blocker_id = @user_id
+  AND (u.display_name COLLATE natural_order, u.id) > (@after_name::text, @after_id::uuid)
+ORDER BY u.display_name COLLATE natural_order, u.id
 LIMIT @row_limit::integer;
 
 -- name: CreateBlock :one

@@ -32,11 +32,12 @@ SELECT d.folder, count(*)::integer AS document_count,
   (count(*) FILTER (
     WHERE is_new_document(d.uploader_id, d.uploaded_at, @user_id::uuid, r.read_at, @now::timestamptz)
   ))::integer AS new_count
-FROM documents d
-LEFT JOIN document_reads r ON r.document_id = d.id AND r.user_id = @user_id::uuid
-WHERE d.building_id = @building_id
-  AND (@includes_all_units::boolean OR d.unit_id IS NULL OR d.unit_id = ANY (@unit_ids::uuid[]))
-  AND EXISTS (SELECT FROM document_readers v WHERE v.document_id = d.id AND v.user_id = @user_id::uuid)
+FROM (
+  SELECT DISTINCT v.document_id, v.folder, v.uploader_id, v.uploaded_at FROM document_readers v
+  WHERE v.building_id = @building_id AND v.user_id = @user_id::uuid
+    AND (@includes_all_units::boolean OR v.unit_id IS NULL OR v.unit_id = ANY (@unit_ids::uuid[]))
+) d
+LEFT JOIN document_reads r ON r.document_id = d.document_id AND r.user_id = @user_id::uuid
 GROUP BY d.folder;
 
 -- name: GetDocument :one

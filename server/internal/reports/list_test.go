@@ -22,6 +22,16 @@ func TestListReportsOrdersUrgentThenOpenThenClosed(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{urgent.ID, newer.ID, older.ID, closed.ID}, listReportIDs(b.buildingManager, ""))
 }
 
+func TestReportSummaryEqualsTheFieldsOfItsReport(t *testing.T) {
+	b := createTestBuilding(t)
+	report := b.createSharedReport()
+	assignReport(b.propertyManager, report, &b.buildingManager.ID).RequireSuccess()
+
+	expected := servertest.Decode[api.ReportSummary](b.resident.Get(getPath(report)))
+
+	assert.Equal(t, []api.ReportSummary{expected}, servertest.Decode[api.ReportPage](b.resident.Get("/reports")).Items)
+}
+
 func TestListReportsAppliesTheRoleOfEachBuilding(t *testing.T) {
 	b := createTestBuilding(t)
 	home := b.server.CreateBuilding()

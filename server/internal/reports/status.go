@@ -65,6 +65,10 @@ func (h *Handler) applyStatusChange(ctx context.Context, tx *postgres.Tx, report
 	if err := tx.SetReportStatus(ctx, change); err != nil {
 		return err
 	}
+	if err := h.markAlertsRead(ctx, tx, change); err != nil {
+		return err
+	}
+
 	kind := lo.Ternary(change.DuplicateOfID == nil, "report.status_changed", "report.closed_as_duplicate")
 	params := i18n.Params{"status": change.Status, "note": notifications.CreateExcerpt(change.Note)}
 	if err := h.notifyReaders(ctx, tx, report, kind, params, collectUserIDs(report.ReporterID)); err != nil {
@@ -79,4 +83,15 @@ func (h *Handler) applyStatusChange(ctx context.Context, tx *postgres.Tx, report
 		return err
 	}
 	return h.publishBoardChange(ctx, tx, report.BuildingID)
+}
+
+// markAlertsRead clears the report from the badge of the actor, who has handled it, and from the
+// badges of all staff once it is closed.
+func (h *Handler) markAlertsRead(ctx context.Context, tx *postgres.Tx, change db.SetReportStatusParams) error {
+	userIDs, err := tx.MarkReportAlertsRead(ctx, db.MarkReportAlertsReadParams{
+		ReportID: change.ID, Now: change.Now,
+		UserID: lo.Ternary(isOpenStatus(api.ReportStatus(change.Status)), &change.AuthorID, nil),
+	})
+	h.Hub.PublishChanges(tx, userIDs, api.ResourceNotifications, api.ResourceCounts)
+	return err
 }

@@ -40,6 +40,29 @@ func TestChangeReportStatusNotifiesTheReporterOfEachChange(t *testing.T) {
 	assert.Empty(t, b.neighbor.ListNotificationKinds())
 }
 
+func countUnreadReportNotifications(member *servertest.Member) int {
+	return servertest.Decode[api.UnreadCounts](member.Get("/me/counts")).Reports
+}
+
+func TestAcknowledgementMarksOnlyTheActorsAlertRead(t *testing.T) {
+	b := createTestBuilding(t)
+
+	changeStatus(b.buildingManager, b.createReport(b.resident), api.ReportStatusAcknowledged, "").RequireSuccess()
+
+	assert.Zero(t, countUnreadReportNotifications(b.buildingManager))
+	assert.Equal(t, 1, countUnreadReportNotifications(b.propertyManager))
+}
+
+func TestResolutionMarksTheAlertsOfAllStaffRead(t *testing.T) {
+	b := createTestBuilding(t)
+	b.createReport(b.neighbor)
+
+	b.resolveReport(b.createReport(b.resident))
+
+	assert.Equal(t, 1, countUnreadReportNotifications(b.propertyManager))
+	assert.Equal(t, 3, countUnreadReportNotifications(b.resident))
+}
+
 func TestChangeReportStatusIgnoresALateRepeat(t *testing.T) {
 	b := createTestBuilding(t)
 	report := b.createReport(b.resident)

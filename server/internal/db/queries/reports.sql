@@ -130,6 +130,15 @@ WITH report AS (
 INSERT INTO report_history (report_id, author_id, client_id, status, note, created_at)
 SELECT id, @author_id::uuid, sqlc.narg(client_id)::uuid, status, @note, @now FROM report;
 
+-- name: MarkReportAlertsRead :many
+-- Marks the notifications that ask staff to act on a report: those of user_id, or of every user when
+-- it is NULL. Returns their recipients.
+UPDATE notifications SET read_at = @now::timestamptz
+WHERE target_id = @report_id AND read_at IS NULL
+  AND kind IN ('report.created', 'report.escalated', 'report.assigned')
+  AND user_id = coalesce(sqlc.narg(user_id)::uuid, user_id)
+RETURNING user_id;
+
 -- name: IsAssignableToReports :one
 SELECT EXISTS (
   SELECT FROM memberships

@@ -56,17 +56,14 @@ describe('for a neighbor', () => {
     expect(screen.getByText('Photo 2 of 2')).toBeVisible();
   });
 
-  it('lists the offers that match a wanted listing', async () => {
-    const { api } = await renderDetail(createListing({ kind: 'wanted' }), {
-      'GET /listings': createPage([createListing({ id: 'listing-2', title: 'Carport' })]),
+  it('lists the other offers of the category', async () => {
+    const { api } = await renderDetail(createListing(), {
+      'GET /listings': createPage([createListing(), createListing({ id: 'listing-2', title: 'Carport' })]),
     });
 
     expect(await screen.findByText('Carport')).toBeVisible();
-    expect(api.listRequests('GET /listings')[0]?.params).toMatchObject({
-      buildingId: BUILDING_ID,
-      kind: 'offered',
-      category: 'parking',
-    });
+    expect(screen.getAllByText('Garage space')).toHaveLength(1);
+    expect(api.listRequests('GET /listings')[0]?.params).toMatchObject({ kind: 'offered' });
   });
 
   it('loads the next page of matches', async () => {
@@ -118,6 +115,19 @@ describe('for a neighbor', () => {
 });
 
 describe('for the author', () => {
+  it('lists the offers that match a wanted listing', async () => {
+    const { api } = await renderDetail(createOwnListing({ kind: 'wanted' }), {
+      'GET /listings': createPage([createListing({ id: 'listing-2', title: 'Carport' })]),
+    });
+
+    expect(await screen.findByText('Carport')).toBeVisible();
+    expect(api.listRequests('GET /listings')[0]?.params).toMatchObject({
+      buildingId: BUILDING_ID,
+      kind: 'offered',
+      category: 'parking',
+    });
+  });
+
   it('shows a reservation before the response arrives', async () => {
     const route = 'PUT /listings/listing-1/reservation';
     const { api } = await renderDetail(createOwnListing(), { [route]: () => new Promise(noop) });

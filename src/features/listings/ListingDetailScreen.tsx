@@ -69,7 +69,7 @@ export function ListingDetailScreen(): ReactElement {
             <ListingStatusBanner listing={listing} isAuthor={isAuthor} />
             <ListingSummary listing={listing} />
             {status === 'open' && isAuthor && <AuthorCard listing={listing} />}
-            {status === 'open' && <MatchingListings listing={listing} />}
+            {status === 'open' && <MatchingListings listing={listing} isAuthor={isAuthor} />}
             <ListingMenu
               listing={listing}
               isAuthor={isAuthor}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { pick } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '@/api/types';
@@ -11,24 +12,31 @@ import { SubscriptionCard } from './SubscriptionCard';
 
 const PAGE_SIZE = 5;
 
-/** The open listings of the opposite kind in the same category and building. */
-export function MatchingListings({ listing }: { listing: Listing }): ReactElement {
+type MatchingListingsProps = { listing: Listing; isAuthor: boolean };
+
+/**
+ * Other open listings of the same category and building: of the opposite kind for the author, and
+ * of the same kind for a neighbor.
+ */
+export function MatchingListings({ listing, isAuthor }: MatchingListingsProps): ReactElement {
   const { t } = useTranslation();
-  const topic = getMatchingTopic(listing);
+  const topic = isAuthor ? getMatchingTopic(listing) : pick(listing, ['kind', 'category']);
   const query = useListings({ ...topic, buildingId: listing.buildingId, limit: PAGE_SIZE });
+  const textKey = `listings.${isAuthor ? 'matches' : 'similar'}.${topic.kind}` as const;
+
+  function renderListings(listings: Listing[]): ReactNode {
+    const others = listings.filter(({ id }) => id !== listing.id);
+    return others.length > 0 ? (
+      others.map((other) => <ListingCard key={other.id} listing={other} />)
+    ) : (
+      <AppText color="secondary">{t(`${textKey}.empty`)}</AppText>
+    );
+  }
 
   return (
     <>
-      <SectionHeader title={t(`listings.matches.${topic.kind}.title`)} />
-      <QueryContent query={query}>
-        {(matches) =>
-          matches.length > 0 ? (
-            matches.map((match) => <ListingCard key={match.id} listing={match} />)
-          ) : (
-            <AppText color="secondary">{t(`listings.matches.${topic.kind}.empty`)}</AppText>
-          )
-        }
-      </QueryContent>
+      <SectionHeader title={t(`${textKey}.title`)} />
+      <QueryContent query={query}>{renderListings}</QueryContent>
       {query.hasNextPage && (
         <Button
           compact

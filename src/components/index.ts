@@ -29,6 +29,7 @@ export * from './ListRow/ListRow';
 export * from './ListScreen/ListScreen';
 export * from './MenuSheet/MenuSheet';
 export * from './MessageBubble/MessageBubble';
+export * from './MessageButton/MessageButton';
 export * from './PhotoField/PhotoField';
 export * from './PhotoField/PhotoSourceSheet';
 export * from './PhotoGrid/PhotoGrid';

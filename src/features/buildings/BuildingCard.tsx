@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BuildingStats, BuildingSummary } from '@/api/types';
-import { AppText, Badge, Card, Column, Icon, ProgressBar, Row } from '@/components';
+import { AppText, Badge, Card, Chevron, Column, ProgressBar, Row } from '@/components';
 
 import { BuildingRow } from './BuildingRow';
 
@@ -41,10 +41,7 @@ function StatBadges({
 export function BuildingCard({ building }: { building: BuildingSummary }): ReactElement {
   return (
     <Card onPress={() => router.push(`/manage/buildings/${building.id}`)}>
-      <BuildingRow
-        building={building}
-        trailing={<Icon name="chevron-forward" size={18} color="secondary" />}
-      />
+      <BuildingRow building={building} trailing={<Chevron />} />
       {building.stats && <StatBadges {...building.stats} />}
     </Card>
   );

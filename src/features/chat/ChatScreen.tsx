@@ -31,9 +31,7 @@ export function ChatScreen(): ReactElement {
   if (!conversation) {
     return (
       <DetailScreen title={t('navigation.tabs.messages')}>
-        <QueryContent query={conversationQuery} unavailableMessage={t('chat.unavailable')}>
-          {() => null}
-        </QueryContent>
+        <QueryContent query={conversationQuery} unavailableMessage={t('chat.unavailable')} />
       </DetailScreen>
     );
   }

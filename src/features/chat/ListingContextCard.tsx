@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ListingContext } from '@/api/types';
-import { Card, Icon, ListRow } from '@/components';
+import { Card, Chevron, ListRow } from '@/components';
 import { ListingThumbnail } from '@/features/listings/ListingThumbnail';
 import { joinCaption } from '@/i18n/formatters';
 
@@ -19,7 +19,7 @@ export function ListingContextCard({ listing }: { listing: ListingContext }): Re
         }
         title={listing.title}
         subtitle={joinCaption(t(`listings.kinds.${listing.kind}`), listing.price)}
-        trailing={<Icon name="chevron-forward" size={18} color="secondary" />}
+        trailing={<Chevron />}
       />
     </Card>
   );

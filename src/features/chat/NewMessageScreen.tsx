@@ -8,9 +8,9 @@ import {
   AppText,
   Avatar,
   Card,
+  Chevron,
   Column,
   DetailListScreen,
-  Icon,
   Row,
   SearchField,
 } from '@/components';
@@ -39,11 +39,7 @@ function RecipientCard({ recipient, isOpening, onPress }: RecipientCardProps): R
             {joinCaption(!isStaffRole(role) && t(`common.roles.${role}`), building?.name)}
           </AppText>
         </Column>
-        {isOpening ? (
-          <ActivityIndicator aria-label={t('common.loading')} />
-        ) : (
-          <Icon name="chevron-forward" size={18} color="secondary" />
-        )}
+        {isOpening ? <ActivityIndicator aria-label={t('common.loading')} /> : <Chevron />}
       </Row>
     </Card>
   );

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { documentAudienceValues } from '@/api/generated/schema';
 import type { AudiencePreviewRequest } from '@/api/types';
-import { Banner, Card, ChipGroup, ChoiceRow, Column, ErrorBanner, Field } from '@/components';
+import { Banner, Card, ChipField, ChoiceRow, Column, ErrorBanner, Field } from '@/components';
 import { useAudiencePreview } from '@/hooks/queries/documents';
 
 import { UnitField } from './UnitField';
@@ -74,21 +74,16 @@ export function AudienceCard({
       {audience.field.value === 'unit' && (
         <>
           <UnitField form={form} buildingId={buildingId} />
-          <Field
+          <ChipField
             label={t('documents.upload.household')}
             error={household.fieldState.error?.message}
-          >
-            <ChipGroup
-              wrap
-              label={t('documents.upload.household')}
-              options={HOUSEHOLD_CHOICES.map((value) => ({
-                value,
-                label: t(`documents.households.${value}`),
-              }))}
-              value={household.field.value}
-              onChange={household.field.onChange}
-            />
-          </Field>
+            options={HOUSEHOLD_CHOICES.map((value) => ({
+              value,
+              label: t(`documents.households.${value}`),
+            }))}
+            value={household.field.value}
+            onChange={household.field.onChange}
+          />
         </>
       )}
       {request && <AudiencePreviewBanner request={request} />}

@@ -58,7 +58,10 @@ describe('for a neighbor', () => {
 
   it('lists the other offers of the category', async () => {
     const { api } = await renderDetail(createListing(), {
-      'GET /listings': createPage([createListing(), createListing({ id: 'listing-2', title: 'Carport' })]),
+      'GET /listings': createPage([
+        createListing(),
+        createListing({ id: 'listing-2', title: 'Carport' }),
+      ]),
     });
 
     expect(await screen.findByText('Carport')).toBeVisible();

@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailScreen, OfflineBanner, QueryContent } from '@/components';
-import { MessageButton } from '@/features/chat/MessageButton';
+import { DetailScreen, MessageButton, OfflineBanner, QueryContent } from '@/components';
 import { useListing } from '@/hooks/queries/listings';
 import { useMarkTargetRead } from '@/hooks/queries/notifications';
 import { useCurrentUser } from '@/hooks/useCurrentUser';

@@ -10,9 +10,8 @@ import type { Listing, UpdateListingRequest } from '@/api/types';
 import {
   Banner,
   Card,
-  ChipGroup,
+  ChipField,
   DraftScreen,
-  Field,
   FormTextField,
   PhotoField,
   SegmentedControl,
@@ -104,18 +103,16 @@ export function ListingForm({
           control={control}
           name="category"
           render={({ field, fieldState }) => (
-            <Field label={t('listings.form.category')} error={fieldState.error?.message}>
-              <ChipGroup
-                wrap
-                label={t('listings.form.category')}
-                options={listingCategoryValues.map((value) => ({
-                  value,
-                  label: t(`listings.categories.${value}`),
-                }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </Field>
+            <ChipField
+              label={t('listings.form.category')}
+              error={fieldState.error?.message}
+              options={listingCategoryValues.map((value) => ({
+                value,
+                label: t(`listings.categories.${value}`),
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
           )}
         />
         <FormTextField

@@ -9,7 +9,7 @@ import { limits } from '@/api/generated/limits';
 import { flagReasonValues } from '@/api/generated/schema';
 import { createFlag } from '@/api/services/flags';
 import type { FlagTargetType } from '@/api/types';
-import { ChipGroup, Field, FormDialog, FormTextField } from '@/components';
+import { ChipField, FormDialog, FormTextField } from '@/components';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema } from '@/utils/validation';
@@ -48,18 +48,16 @@ export function FlagDialog({ targetType, targetId, onClose }: FlagDialogProps): 
       submission={submission}
       onCancel={onClose}
     >
-      <Field label={t('moderation.reason')} error={fieldState.error?.message}>
-        <ChipGroup
-          wrap
-          label={t('moderation.reason')}
-          options={flagReasonValues.map((value) => ({
-            value,
-            label: t(`moderation.reasons.${value}`),
-          }))}
-          value={reason.value}
-          onChange={reason.onChange}
-        />
-      </Field>
+      <ChipField
+        label={t('moderation.reason')}
+        error={fieldState.error?.message}
+        options={flagReasonValues.map((value) => ({
+          value,
+          label: t(`moderation.reasons.${value}`),
+        }))}
+        value={reason.value}
+        onChange={reason.onChange}
+      />
       <FormTextField control={form.control} name="note" label={t('moderation.note')} multiline />
     </FormDialog>
   );

@@ -9,7 +9,7 @@ import {
   articleTopicValues,
   reportCategoryValues,
 } from '@/api/generated/schema';
-import { Chip, ChipGroup, Field, PhotoField, SegmentedControl } from '@/components';
+import { Chip, ChipField, Field, PhotoField, SegmentedControl } from '@/components';
 import { spacing } from '@/theme';
 
 import type { ArticleValues } from './articleForm';
@@ -41,18 +41,15 @@ export function ArticleDetailFields({
           }))}
         />
       </Field>
-      <Field label={t('articles.topic')}>
-        <ChipGroup
-          wrap
-          label={t('articles.topic')}
-          value={topic.value}
-          onChange={topic.onChange}
-          options={articleTopicValues.map((value) => ({
-            value,
-            label: t(`articles.topics.${value}`),
-          }))}
-        />
-      </Field>
+      <ChipField
+        label={t('articles.topic')}
+        value={topic.value}
+        onChange={topic.onChange}
+        options={articleTopicValues.map((value) => ({
+          value,
+          label: t(`articles.topics.${value}`),
+        }))}
+      />
       <PhotoField
         label={t('articles.editor.cover')}
         hint={t('articles.editor.coverHint')}

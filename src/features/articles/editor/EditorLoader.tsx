@@ -24,7 +24,7 @@ export function EditorLoader<Data>({
   }
   return (
     <DetailScreen title={editorProps.title}>
-      <QueryContent query={query}>{() => null}</QueryContent>
+      <QueryContent query={query} />
     </DetailScreen>
   );
 }

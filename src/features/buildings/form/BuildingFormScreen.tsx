@@ -64,7 +64,7 @@ function ExistingBuildingForm({ buildingId }: { buildingId: string }): ReactElem
     <BuildingForm building={query.data} />
   ) : (
     <DetailScreen title={t('buildings.form.editTitle')}>
-      <QueryContent query={query}>{() => null}</QueryContent>
+      <QueryContent query={query} />
     </DetailScreen>
   );
 }

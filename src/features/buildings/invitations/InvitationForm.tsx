@@ -10,9 +10,8 @@ import type { Invitation, InvitationBatch, Role } from '@/api/types';
 import {
   AppText,
   Card,
-  ChipGroup,
+  ChipField,
   DetailScreen,
-  Field,
   SegmentedControl,
   SubmitButton,
 } from '@/components';
@@ -119,33 +118,27 @@ export function InvitationForm({ building, onIssued }: InvitationFormProps): Rea
       />
       <Card gap="lg">
         <AppText color="secondary">{t(`buildings.invitations.scopeHints.${scope}`)}</AppText>
-        <Field label={t('buildings.invitations.role')}>
-          <ChipGroup
-            wrap
-            label={t('buildings.invitations.role')}
-            options={listScopeRoles(scope).map((value) => ({
-              value,
-              label: t(`common.roles.${value}`),
-            }))}
-            value={role}
-            onChange={changeRole}
-          />
-        </Field>
+        <ChipField
+          label={t('buildings.invitations.role')}
+          options={listScopeRoles(scope).map((value) => ({
+            value,
+            label: t(`common.roles.${value}`),
+          }))}
+          value={role}
+          onChange={changeRole}
+        />
         {scope === 'unit' && <UnitFields buildingId={building.id} control={control} />}
       </Card>
       <Card>
-        <Field label={t('buildings.invitations.lifetime')}>
-          <ChipGroup
-            wrap
-            label={t('buildings.invitations.lifetime')}
-            options={LIFETIME_DAYS.map((count) => ({
-              value: count,
-              label: t('buildings.invitations.dayCount', { count }),
-            }))}
-            value={expiresInDays}
-            onChange={(dayCount) => setValue('expiresInDays', dayCount)}
-          />
-        </Field>
+        <ChipField
+          label={t('buildings.invitations.lifetime')}
+          options={LIFETIME_DAYS.map((count) => ({
+            value: count,
+            label: t('buildings.invitations.dayCount', { count }),
+          }))}
+          value={expiresInDays}
+          onChange={(dayCount) => setValue('expiresInDays', dayCount)}
+        />
       </Card>
     </DetailScreen>
   );

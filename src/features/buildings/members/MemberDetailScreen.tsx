@@ -11,11 +11,11 @@ import {
   Column,
   DetailScreen,
   ListRow,
+  MessageButton,
   OfflineBanner,
   QueryContent,
   Row,
 } from '@/components';
-import { MessageButton } from '@/features/chat/MessageButton';
 import { useMember } from '@/hooks/queries/members';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { isStaffRole, useMemberBuilding } from '@/hooks/useMemberBuildings';

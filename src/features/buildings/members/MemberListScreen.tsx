@@ -9,10 +9,10 @@ import {
   Avatar,
   Badge,
   Card,
+  Chevron,
   ChipGroup,
   Column,
   DetailListScreen,
-  Icon,
   Row,
   SearchField,
 } from '@/components';
@@ -35,7 +35,7 @@ function MemberCard({ member }: { member: Member }): ReactElement {
             {member.unitLabel !== undefined && <Badge label={member.unitLabel} />}
           </Row>
         </Column>
-        <Icon name="chevron-forward" size={18} color="secondary" />
+        <Chevron />
       </Row>
     </Card>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/api/types';
-import { Badge, Card, Icon, ListRow, Row } from '@/components';
+import { Badge, Card, Chevron, ListRow, Row } from '@/components';
 
 export function UnitCard({ unit, onPress }: { unit: Unit; onPress(): void }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function UnitCard({ unit, onPress }: { unit: Unit; onPress(): void }): Re
         trailing={
           <Row gap="xs">
             {isInvited && <Badge tone="accent" label={t('buildings.units.invited')} />}
-            <Icon name="chevron-forward" size={18} color="secondary" />
+            <Chevron />
           </Row>
         }
       />

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Report } from '@/api/types';
-import { Avatar, Card, ListRow } from '@/components';
-import { MessageButton } from '@/features/chat/MessageButton';
+import { Avatar, Card, ListRow, MessageButton } from '@/components';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useMemberBuilding } from '@/hooks/useMemberBuildings';
 

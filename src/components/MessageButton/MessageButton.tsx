@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components';
 import { useStartConversation } from '@/hooks/queries/conversations';
+
+import { Button } from '../Button/Button';
 
 type MessageButtonProps = {
   label: string;

@@ -19,9 +19,16 @@ export function getPhotoId(photo: Photo): string {
 /** Returns a function that uploads the local ones of `photos` and resolves to all media keys. */
 export function useUploadPhotos(): (photos: Photo[]) => Promise<string[]> {
   const { fileStorage } = useAdapters();
-  const resolveKey = async (photo: Photo): Promise<string> =>
-    typeof photo === 'string' ? photo : (await uploadMedia(fileStorage, photo, 'photo')).key;
-  return (photos) => Promise.all(photos.map(resolveKey));
+  return async (photos) => {
+    const keys: string[] = [];
+    // Sequential, because the system queues a sixth request, which would time out without progress.
+    for (const photo of photos) {
+      keys.push(
+        typeof photo === 'string' ? photo : (await uploadMedia(fileStorage, photo, 'photo')).key,
+      );
+    }
+    return keys;
+  };
 }
 
 /** Returns a function that opens the system's file picker. A cancelled picker gives no files. */

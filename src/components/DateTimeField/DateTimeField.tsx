@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/context/runtime';
 import { formatDay, formatTime } from '@/i18n/formatters';
@@ -13,7 +14,7 @@ import { Row } from '../Layout/Layout';
 type Mode = DateTimePickerProps['mode'];
 
 type DateTimeFieldProps = FieldProps & {
-  /** An ISO 8601 instant. The field shows it in `timeZone`, so a time in a DST gap is visible as resolved. */
+  /** An ISO 8601 instant. It is shown in `timeZone`, which reveals how a DST gap was resolved. */
   value: string | null;
   onChange(value: string): void;
   timeZone: string;
@@ -82,6 +83,7 @@ export function DateTimeField({
             placeholder={t(`common.${mode}`)}
             icon={MODE_ICONS[mode]}
             invalid={Boolean(fieldProps.error)}
+            style={styles[mode]}
             onPress={() => openPicker(mode)}
           />
         ))}
@@ -90,3 +92,6 @@ export function DateTimeField({
     </Field>
   );
 }
+
+// The date takes the free space of a shared row, so that the times of stacked fields line up.
+const styles = StyleSheet.create({ date: { flexGrow: 100 }, time: { minWidth: 112 } });

@@ -59,7 +59,7 @@ export function Dialog({
           contentContainerStyle={[styles.scroller, safeArea]}
           keyboardShouldPersistTaps="handled"
         >
-          <Column gap="lg" style={styles.dialog}>
+          <Column gap="lg" style={styles.dialog} onAccessibilityEscape={onCancel}>
             <Column gap="sm" align="center">
               <IconTile icon={icon} tone={tone} size={60} round />
               <AppText role="heading" variant="titleLarge" align="center">

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeFailure } from '@/i18n/errorMessages';
@@ -70,6 +71,7 @@ type FieldButtonProps = {
   placeholder: string;
   icon: IconName;
   invalid: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress(): void;
 };
 
@@ -80,6 +82,7 @@ export function FieldButton({
   placeholder,
   icon,
   invalid,
+  style,
   onPress,
 }: FieldButtonProps): ReactElement {
   const styles = useFieldStyles();
@@ -87,7 +90,7 @@ export function FieldButton({
     <Touchable
       aria-label={`${label}: ${text ?? placeholder}`}
       onPress={onPress}
-      style={[styles.box, styles.button, invalid && styles.invalid]}
+      style={[styles.box, styles.button, invalid && styles.invalid, style]}
     >
       <AppText variant="reading" color={text === undefined ? 'muted' : 'text'}>
         {text ?? placeholder}

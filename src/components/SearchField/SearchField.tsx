@@ -25,14 +25,21 @@ export type SearchFieldProps = {
   placeholder: string;
   /** Receives the trimmed text after a pause in typing, so the list does not render per key. */
   onSearch(text: string): void;
+  /** The caller's first search text. It is not passed to `onSearch`. */
+  initialText?: string;
   autoFocus?: boolean;
 };
 
-export function SearchField({ placeholder, onSearch, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({
+  placeholder,
+  onSearch,
+  initialText = '',
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const searchAfterDelay = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
 
   function changeText(newText: string): void {

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUnreadCounts } from '@/hooks/queries/counts';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { brandColors, radius, sizes, spacing } from '@/theme';
+import { brandColors, COMPACT_FONT_SCALE, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from '../AppText/AppText';
 import { Avatar } from '../Avatar/Avatar';
@@ -71,7 +71,13 @@ export function TabHeader({ title, photoKey, search, allBuildings }: TabHeaderPr
           <NotificationBell />
         </Row>
         {title ? (
-          <AppText role="heading" variant="headline" color="onHeader" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="headline"
+            color="onHeader"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
         ) : (

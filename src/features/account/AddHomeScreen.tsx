@@ -8,6 +8,7 @@ import { checkInvitation } from '@/api/services/auth';
 import type { InvitationPreview } from '@/api/types';
 import { Button, Card, DetailScreen, SubmitButton } from '@/components';
 import { CodeInput } from '@/features/auth/CodeInput';
+import { FormIntroduction } from '@/features/auth/FormIntroduction';
 import { InvitationCard } from '@/features/auth/InvitationCard';
 import { codeFormSchema, normalizeCode } from '@/features/auth/invitationCode';
 import { RulesAndTerms } from '@/features/auth/RulesAndTerms';
@@ -15,8 +16,6 @@ import { ScanCodeButton } from '@/features/auth/ScanCodeButton';
 import { useRedeemInvitation } from '@/hooks/queries/account';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
-
-import { FormIntroduction } from './FormIntroduction';
 
 type CheckedInvitation = InvitationPreview & { code: string };
 

@@ -15,13 +15,12 @@ import {
   goBack,
   SubmitButton,
 } from '@/components';
+import { FormIntroduction } from '@/features/auth/FormIntroduction';
 import { useStoreUser } from '@/hooks/queries/account';
 import { showToast } from '@/hooks/toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema, emailSchema } from '@/utils/validation';
-
-import { FormIntroduction } from './FormIntroduction';
 
 const emailChangeSchema = z.object({
   email: emailSchema,

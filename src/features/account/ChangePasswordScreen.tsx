@@ -7,11 +7,10 @@ import { z } from 'zod';
 import { limits } from '@/api/generated/limits';
 import { changePassword } from '@/api/services/account';
 import { Card, DetailScreen, FormTextField, goBack, SubmitButton } from '@/components';
+import { FormIntroduction } from '@/features/auth/FormIntroduction';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema } from '@/utils/validation';
-
-import { FormIntroduction } from './FormIntroduction';
 
 const passwordLimits = limits.ChangePasswordRequest;
 

@@ -15,13 +15,13 @@ import {
   SubmitButton,
 } from '@/components';
 import { CodeInput } from '@/features/auth/CodeInput';
+import { FormIntroduction } from '@/features/auth/FormIntroduction';
 import { codeFormSchema } from '@/features/auth/invitationCode';
 import { useStoreUser } from '@/hooks/queries/account';
 import { showToast } from '@/hooks/toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSubmit } from '@/hooks/useSubmit';
 
-import { FormIntroduction } from './FormIntroduction';
 import { ResendCodeButton } from './ResendCodeButton';
 
 function RequestStep({ email, onContinue }: { email: string; onContinue(): void }): ReactElement {

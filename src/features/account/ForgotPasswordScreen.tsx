@@ -14,10 +14,9 @@ import {
   FormTextField,
   SubmitButton,
 } from '@/components';
+import { FormIntroduction } from '@/features/auth/FormIntroduction';
 import { useSubmit } from '@/hooks/useSubmit';
 import { emailSchema } from '@/utils/validation';
-
-import { FormIntroduction } from './FormIntroduction';
 
 const resetRequestSchema = z.object({ email: emailSchema });
 

@@ -12,12 +12,12 @@ import { Card, DetailScreen, Field, FormTextField, SubmitButton } from '@/compon
 import { useRuntime } from '@/context/runtime';
 import { signIn } from '@/context/session';
 import { CodeInput } from '@/features/auth/CodeInput';
+import { FormIntroduction } from '@/features/auth/FormIntroduction';
 import { codeFormSchema } from '@/features/auth/invitationCode';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
 import { createTextSchema } from '@/utils/validation';
 
-import { FormIntroduction } from './FormIntroduction';
 import { ResendCodeButton } from './ResendCodeButton';
 
 const passwordLimits = limits.ConfirmPasswordResetRequest.newPassword;

@@ -78,6 +78,16 @@ it('keeps the input when the server refuses a field', async () => {
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Maria Keller');
 });
 
+it('leads to Sign in with an address that has an account', async () => {
+  await renderCreateAccount(createFieldProblem('email', 'email_taken'));
+  await submitForm();
+
+  await pressControl(/Sign in/);
+
+  expect(screen).toHavePathname('/sign-in');
+  expect(screen).toHaveSearchParams({ email: 'maria@example.org' });
+});
+
 it('explains that another person has used the code meanwhile', async () => {
   await renderCreateAccount(createFieldProblem('code', 'code_used'));
 

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
@@ -10,6 +11,7 @@ import { registerUser } from '@/api/services/auth';
 import {
   Banner,
   ChoiceRow,
+  Column,
   DetailScreen,
   EMAIL_INPUT_PROPS,
   FieldError,
@@ -52,8 +54,21 @@ export function CreateAccountScreen(): ReactElement {
     signIn(runtime, await registerUser({ ...values, code, locale })),
   );
 
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const revealsConsent =
+    submission.error !== null &&
+    consent.fieldState.invalid &&
+    Object.keys(form.formState.errors).length === 1;
+  useEffect(() => {
+    // Unlike a text field, the checkbox cannot take the focus to reveal its error.
+    if (revealsConsent) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [revealsConsent]);
+
   return (
     <DetailScreen
+      scrollRef={scrollRef}
       title={t('auth.createAccount')}
       footer={
         previewQuery.data && (
@@ -85,6 +100,16 @@ export function CreateAccountScreen(): ReactElement {
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('password')}
             />
+            {form.formState.errors.email?.message === 'email_taken' && (
+              <Banner
+                icon="log-in-outline"
+                message={t('auth.signInInstead')}
+                detail={t('auth.signInInsteadHint')}
+                onPress={() =>
+                  router.push({ pathname: '/sign-in', params: { email: form.getValues('email') } })
+                }
+              />
+            )}
             <FormTextField
               control={form.control}
               name="password"
@@ -99,13 +124,15 @@ export function CreateAccountScreen(): ReactElement {
               message={t('auth.readRules')}
               onPress={() => setIsReadingRules(true)}
             />
-            <ChoiceRow
-              role="checkbox"
-              title={t('auth.acceptRules')}
-              value={consent.field.value}
-              onChange={consent.field.onChange}
-            />
-            <FieldError error={consent.fieldState.error?.message} />
+            <Column>
+              <ChoiceRow
+                role="checkbox"
+                title={t('auth.acceptRules')}
+                value={consent.field.value}
+                onChange={consent.field.onChange}
+              />
+              <FieldError error={consent.fieldState.error?.message} />
+            </Column>
             <Sheet
               visible={isReadingRules}
               title={invitation.buildingName}

@@ -25,6 +25,12 @@ it('stores the tokens in secure storage', async () => {
   expect(await adapters.secureStorage.getItem('tokens')).toContain('refresh-1');
 });
 
+it('fills in the address from Create account', async () => {
+  await renderScreen(SignInScreen, { user: null, params: { email: 'maria@example.org' } });
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('maria@example.org');
+});
+
 it('explains wrong credentials', async () => {
   await renderFilledForm(createProblem(401, 'invalid_credentials'));
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,8 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { useAppSelector } from '@/redux/store';
 import { createTextSchema, emailSchema } from '@/utils/validation';
 
+import { FormIntroduction } from './FormIntroduction';
+
 const signInSchema = z.object({
   email: emailSchema,
   password: createTextSchema(limits.LoginRequest.password, z.string()),
@@ -31,10 +33,11 @@ const signInSchema = z.object({
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const { email } = useLocalSearchParams<{ email?: string }>();
   const expiredEmail = useAppSelector((state) => state.session.expiredEmail);
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+    defaultValues: { email: email ?? expiredEmail ?? '', password: '' },
   });
   const submission = useSubmit(form, async (values) =>
     signIn(runtime, await createSession(values)),
@@ -43,10 +46,14 @@ export function SignInScreen(): ReactElement {
   return (
     <DetailScreen
       title={t('auth.signIn')}
-      subtitle={t('auth.welcomeBack')}
       footer={<SubmitButton label={t('auth.signIn')} submission={submission} />}
     >
       <Card gap="lg">
+        <FormIntroduction
+          icon="person"
+          title={t('auth.welcomeBack')}
+          message={t('auth.signInMessage')}
+        />
         {expiredEmail !== null && (
           <Banner icon="time-outline" tone="warning" message={t('auth.sessionExpired')} />
         )}

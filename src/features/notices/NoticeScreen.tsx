@@ -33,6 +33,7 @@ function NoticeDetails({
 
   return (
     <>
+      <NoticeContentCard notice={notice} building={building} />
       <OfflineBanner />
       {notice.scheduled && (
         <Banner
@@ -43,7 +44,6 @@ function NoticeDetails({
           detail={t('notices.scheduledHint')}
         />
       )}
-      <NoticeContentCard notice={notice} building={building} />
       {splitAttachments(notice).files.map((file) => (
         <AttachmentRow key={file.key} file={file} />
       ))}

@@ -91,8 +91,15 @@ it('refetches when the socket announces a change', async () => {
   expect(screen.getByText(/dripping/)).toBeVisible();
 });
 
+it('offers no filter to a member without reports', async () => {
+  await renderList([]);
+
+  expect(screen.queryByRole('radio', { name: 'Resolved' })).toBeNull();
+});
+
 it('filters by status', async () => {
-  const { api } = await renderList([]);
+  const { api } = await renderList([createReport()]);
+  api.addStubs({ 'GET /reports': createPage([]) });
 
   await pressControl('Resolved', 'radio');
 

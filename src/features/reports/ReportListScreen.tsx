@@ -55,6 +55,7 @@ export function ReportListScreen(): ReactElement {
   const unsentEntries = useOutboxEntries('createReport').filter(
     (entry) => !query.data?.some(({ clientId }) => clientId === entry.clientId),
   );
+  const hasNoReports = !isStaff && filter === 'all' && query.data?.length === 0;
 
   function getEmptyState(): EmptyStateProps {
     const unfilteredVariant = isStaff ? 'staff' : 'member';
@@ -103,7 +104,9 @@ export function ReportListScreen(): ReactElement {
             onChange={setChosenFilter}
           />
         )}
-        <StatusChips isStaff={isStaff} filter={filter} onChange={setChosenFilter} />
+        {!hasNoReports && (
+          <StatusChips isStaff={isStaff} filter={filter} onChange={setChosenFilter} />
+        )}
         <RefusedChangeBanner />
         {unsentEntries.map((entry) => (
           <UnsentReportRow key={entry.clientId} entry={entry} />

@@ -84,8 +84,7 @@ it('leads to Sign in with an address that has an account', async () => {
 
   await pressControl(/Sign in/);
 
-  expect(screen).toHavePathname('/sign-in');
-  expect(screen).toHaveSearchParams({ email: 'maria@example.org' });
+  expect(screen).toHavePathnameWithParams('/sign-in?email=maria%40example.org');
 });
 
 it('explains that another person has used the code meanwhile', async () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Notice } from '@/api/types';
-import { AppText, Card, Column, DetailListScreen, Icon, Row, UnreadDot } from '@/components';
+import { AppText, Card, Chevron, Column, DetailListScreen, Row, UnreadDot } from '@/components';
 import { useAppointments } from '@/hooks/queries/notices';
 import { useActiveBuilding } from '@/hooks/useMemberBuildings';
 import { countDaysFromToday, joinCaption } from '@/i18n/formatters';
@@ -20,7 +20,7 @@ function AppointmentCard({ notice, timeZone }: { notice: Notice; timeZone: strin
           <AppText variant="title">{notice.title}</AppText>
         </Column>
         {!notice.read && <UnreadDot />}
-        <Icon name="chevron-forward" size={18} color="secondary" />
+        <Chevron />
       </Row>
       {startsAt !== null && endsAt !== null && (
         <AppointmentSummary startsAt={startsAt} endsAt={endsAt} timeZone={timeZone}>

@@ -1,11 +1,11 @@
-import { xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceRow, Field, FieldButton, Sheet } from '@/components';
+import { Field, FieldButton } from '@/components';
 import { useMemberBuildings, type MemberBuilding } from '@/hooks/useMemberBuildings';
 
+import { BuildingsSheet } from './BuildingsSheet';
 import type { NoticeFieldsProps } from './noticeForm';
 
 /** Selects the buildings that get a copy besides `building`. Renders nothing for staff of one. */
@@ -40,26 +40,15 @@ export function BuildingsField({
         invalid={Boolean(error)}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <ChoiceRow
-          role="checkbox"
-          title={t('common.allBuildings')}
-          value={selectedIds.length === selectableIds.length}
-          onChange={(isChecked) => onChange(isChecked ? selectableIds : [])}
+      {isOpen && (
+        <BuildingsSheet
+          buildings={managedBuildings}
+          requiredId={building.id}
+          selectedIds={selectedIds}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
         />
-        {managedBuildings.map(({ id, name, street }) => (
-          <ChoiceRow
-            key={id}
-            role="checkbox"
-            title={name}
-            subtitle={street}
-            disabled={id === building.id}
-            value={id === building.id || selectedIds.includes(id)}
-            onChange={() => onChange(xor(selectedIds, [id]))}
-          />
-        ))}
-        <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
-      </Sheet>
+      )}
     </Field>
   );
 }

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { createProblem, type RecordedRequest } from '@test/FakeApi';
 import { createMediaFile, createNotice } from '@test/fixtures/notices';
 import { BUILDING_ID, createMembership, createUser } from '@test/fixtures/users';
-import { closeApp, fillField, pressControl, renderScreen } from '@test/renderScreen';
+import { advanceTime, closeApp, fillField, pressControl, renderScreen } from '@test/renderScreen';
 
 import { NewNoticeScreen } from './NewNoticeScreen';
 
@@ -122,6 +123,22 @@ it('publishes to all buildings in which the user is staff', async () => {
   await pressControl('Publish');
 
   expect(getSentNotice()).toMatchObject({ additionalBuildingIds: ['building-2'] });
+});
+
+it('searches a long list of buildings', async () => {
+  const memberships = range(12).map((index) =>
+    createMembership('property_manager', {
+      buildingId: `building-${index}`,
+      buildingName: index === 7 ? 'Elm House' : `Tower ${index}`,
+    }),
+  );
+  await renderScreen(NewNoticeScreen, { user: createUser('property_manager', { memberships }) });
+  await pressControl(/^Buildings:/);
+
+  await fillField('Search by name or street', 'elm');
+  await advanceTime(300);
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/Elm House/);
 });
 
 it('uploads photos and files as attachments', async () => {

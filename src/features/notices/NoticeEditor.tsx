@@ -8,7 +8,7 @@ import type { Notice, UpdateNoticeRequest } from '@/api/types';
 import {
   Banner,
   Card,
-  ChipGroup,
+  ChipField,
   DraftScreen,
   Field,
   FormTextField,
@@ -95,21 +95,18 @@ export function NoticeEditor({
       }
     >
       <Card gap="lg">
-        <Field label={t('notices.type')}>
-          <Controller
-            control={form.control}
-            name="type"
-            render={({ field: { value, onChange } }) => (
-              <ChipGroup
-                wrap
-                label={t('notices.type')}
-                options={typeOptions}
-                value={value}
-                onChange={onChange}
-              />
-            )}
-          />
-        </Field>
+        <Controller
+          control={form.control}
+          name="type"
+          render={({ field: { value, onChange } }) => (
+            <ChipField
+              label={t('notices.type')}
+              options={typeOptions}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
         <FormTextField
           control={form.control}
           name="title"

@@ -7,8 +7,8 @@ import {
   AppText,
   Badge,
   Card,
+  Chevron,
   Column,
-  Icon,
   IconTile,
   Row,
   Touchable,
@@ -63,7 +63,7 @@ export function ReportCard({
             </AppText>
             <Row gap="xs">
               {isUnread && <UnreadDot />}
-              <Icon name="chevron-forward" size={18} color="secondary" />
+              <Chevron />
             </Row>
           </Row>
           <AppText variant="caption" color="muted">

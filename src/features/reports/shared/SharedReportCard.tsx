@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Column, Icon, IconTile, Touchable } from '@/components';
+import { AppText, Card, Chevron, Column, IconTile, Touchable } from '@/components';
 import { joinCaption } from '@/i18n/formatters';
 import { sizes, spacing } from '@/theme';
 
@@ -27,7 +27,7 @@ export function SharedReportCard({ report, onSubscribe }: SubscriptionControlPro
             {joinCaption(t(`reports.statuses.${report.status}`), formatRepairDate(report))}
           </AppText>
         </Column>
-        <Icon name="chevron-forward" size={18} color="secondary" />
+        <Chevron />
       </Touchable>
       <View style={styles.subscription}>
         <SubscriptionControl report={report} onSubscribe={onSubscribe} />

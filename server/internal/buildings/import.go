@@ -97,10 +97,7 @@ func planImport(ctx context.Context, queries *db.Queries, file unitimport.Result
 		UserID: authz.GetActor(ctx).UserID,
 		Names:  lo.Map(file.Buildings, func(building unitimport.Building, _ int) string { return building.Name }),
 	})
-	// Among equal keys the last row wins, and the query returns managed buildings last.
-	storedBuildings := lo.KeyBy(rows, func(row db.ListBuildingsByNamesRow) unitimport.BuildingKey {
-		return unitimport.NewBuildingKey(row.Name, row.Street)
-	})
+	storedBuildings := indexBuildings(rows)
 
 	plan := importPlan{result: api.ImportResult{Buildings: []api.ImportedBuilding{}}}
 	for _, building := range file.Buildings {
@@ -118,6 +115,19 @@ func planImport(ctx context.Context, queries *db.Queries, file unitimport.Result
 		return api.ImportError{Row: cell.Row, Column: cell.Column, Reason: cell.Reason, Limit: lo.EmptyableToPtr(cell.Limit)}
 	})
 	return plan, err
+}
+
+// indexBuildings also keys each building by its street up to the first comma, after which a manager
+// adds the town for letters. A complete street takes precedence. Among equal keys the last row wins,
+// and the query returns managed buildings last.
+func indexBuildings(rows []db.ListBuildingsByNamesRow) map[unitimport.BuildingKey]db.ListBuildingsByNamesRow {
+	withoutTown := lo.KeyBy(rows, func(row db.ListBuildingsByNamesRow) unitimport.BuildingKey {
+		street, _, _ := strings.Cut(row.Street, ",")
+		return unitimport.NewBuildingKey(row.Name, strings.TrimSpace(street))
+	})
+	return lo.Assign(withoutTown, lo.KeyBy(rows, func(row db.ListBuildingsByNamesRow) unitimport.BuildingKey {
+		return unitimport.NewBuildingKey(row.Name, row.Street)
+	}))
 }
 
 func (p *importPlan) addBuilding(building unitimport.Building) uuid.UUID {

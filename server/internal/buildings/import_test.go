@@ -57,6 +57,14 @@ func TestImportAddsOnlyMissingUnitsToExistingBuilding(t *testing.T) {
 	assert.Equal(t, []string{"Nord", "Süd"}, f.listUnitLabels(""))
 }
 
+func TestImportMatchesStoredStreetUnlessItsTownDiffers(t *testing.T) {
+	f := createFixture(t)
+	f.manager.Put(f.path, api.UpdateBuildingRequest{Name: "Oak House", Street: "Oak Lane 8, 10115 Berlin", TimeZone: "Europe/Berlin"}).RequireSuccess()
+
+	assert.Zero(t, f.importUnits(importHeader+"Oak House,Oak Lane 8,1\n").NewBuildingCount)
+	assert.Equal(t, 1, f.importUnits(importHeader+`Oak House,"Oak Lane 8, 14467 Potsdam",1`).NewBuildingCount)
+}
+
 func TestConcurrentImportsCreateNoDuplicates(t *testing.T) {
 	f := createFixture(t)
 	sendRequest := func() *servertest.Response { return f.postImport(importFile) }

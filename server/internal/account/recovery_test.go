@@ -149,6 +149,17 @@ func TestPasswordResetRetryWithNewInvitationCodeConfirmsAddress(t *testing.T) {
 	assert.True(t, servertest.Decode[api.Session](response).User.EmailConfirmed)
 }
 
+func TestPasswordResetAcceptsNewInvitationCodeOfFormerBuilding(t *testing.T) {
+	f := createFixture(t)
+	f.registerUser("nora@example.org")
+	f.ExecuteSQL("DELETE FROM memberships")
+	invitationCode := f.building.CreateInvitationCode(api.RoleResident, "1A", time.Hour)
+
+	response := f.confirmReset("nora@example.org", f.receiveResetCode("nora@example.org"), &invitationCode)
+
+	assert.Equal(t, http.StatusOK, response.Status)
+}
+
 func TestPasswordResetRejectsUnrelatedInvitationCodes(t *testing.T) {
 	f := createFixture(t)
 	code := f.receiveResetCode(f.resident.Email)

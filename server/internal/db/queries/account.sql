@@ -48,14 +48,19 @@ DELETE FROM email_codes WHERE user_id = @user_id;
 DELETE FROM email_codes WHERE expires_at <= @now;
 
 -- name: IsRecoveryInvitation :one
--- True for a code that the user has redeemed, and for a usable code of one of their buildings.
+-- True for a code that the user has redeemed, and for a usable code of one of their current
+-- or former buildings.
 SELECT EXISTS (
   SELECT FROM invitations i
   WHERE i.code = @code AND (
     i.used_by = @user_id::uuid
     OR (
       i.used_at IS NULL AND NOT i.revoked AND i.expires_at > @now
-      AND i.building_id IN (SELECT m.building_id FROM memberships m WHERE m.user_id = @user_id::uuid)
+      AND i.building_id IN (
+        SELECT m.building_id FROM memberships m WHERE m.user_id = @user_id::uuid
+        UNION ALL
+        SELECT redeemed.building_id FROM invitations redeemed WHERE redeemed.used_by = @user_id::uuid
+      )
     )
   )
 );

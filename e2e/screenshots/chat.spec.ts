@@ -70,6 +70,16 @@ captureScreen('chat-message-menu', {
   },
 });
 
+captureScreen('chat-flag-dialog', {
+  accounts: ['resident'],
+  path,
+  async prepare(page, t) {
+    await openGarageChat(page);
+    await pressButton(page, PEER_MESSAGE);
+    await pressButton(page, new RegExp(t('chat.flag.message')));
+  },
+});
+
 captureScreen('chat-block-dialog', {
   accounts: ['resident'],
   path,

@@ -69,6 +69,7 @@ function BuildingDetail({ building }: { building: MemberBuilding }): ReactElemen
           />
         )}
         emptyState={{
+          compact: true,
           icon: 'home',
           title: t('buildings.units.emptyTitle'),
           message: t('buildings.units.emptyMessage'),

@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Badge, Card, DetailListScreen, SearchField } from '@/components';
+import { Card, DetailListScreen, Icon, SearchField } from '@/components';
 import { useManagedBuildings } from '@/hooks/queries/buildings';
 
 import { BuildingRow } from './BuildingRow';
@@ -29,7 +30,9 @@ export function BuildingPickerScreen(): ReactElement {
             building={building}
             trailing={
               building.id === selectedId && (
-                <Badge tone="primary" icon="checkmark" label={t('buildings.picker.selected')} />
+                <View role="img" aria-label={t('buildings.picker.selected')}>
+                  <Icon name="checkmark-circle" size={24} color="link" />
+                </View>
               )
             }
           />

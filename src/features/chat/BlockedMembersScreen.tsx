@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Avatar, Button, Card, DetailListScreen, ListRow } from '@/components';
+import { AppText, Avatar, Button, Card, DetailListScreen, Row } from '@/components';
 import { useBlockedUsers, useSetBlocked } from '@/hooks/queries/blocks';
 
 export function BlockedMembersScreen(): ReactElement {
@@ -14,19 +15,19 @@ export function BlockedMembersScreen(): ReactElement {
       query={query}
       renderItem={(person) => (
         <Card>
-          <ListRow
-            leading={<Avatar name={person.displayName} />}
-            title={person.displayName}
-            trailing={
-              <Button
-                compact
-                variant="outline"
-                label={t('chat.block.undo')}
-                loading={isPending && variables.person.id === person.id}
-                onPress={() => setBlocked({ person, isBlocked: false })}
-              />
-            }
-          />
+          <Row wrap justify="space-between">
+            <Row gap="md" style={styles.person}>
+              <Avatar name={person.displayName} />
+              <AppText variant="bodyStrong">{person.displayName}</AppText>
+            </Row>
+            <Button
+              compact
+              variant="outline"
+              label={t('chat.block.undo')}
+              loading={isPending && variables.person.id === person.id}
+              onPress={() => setBlocked({ person, isBlocked: false })}
+            />
+          </Row>
         </Card>
       )}
       emptyState={{
@@ -37,3 +38,5 @@ export function BlockedMembersScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ person: { maxWidth: '100%' } });

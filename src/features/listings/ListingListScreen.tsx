@@ -49,6 +49,7 @@ export function ListingListScreen(): ReactElement {
       searchText={searchText}
       renderItem={(listing) => <ListingCard listing={listing} />}
       emptyState={{
+        compact: true,
         icon: 'pricetags',
         title: t(`listings.empty.${emptyStateKey}.title`),
         message: t(`listings.empty.${emptyStateKey}.message`),

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
@@ -12,6 +13,7 @@ import type { FlagTargetType } from '@/api/types';
 import { ChipField, FormDialog, FormTextField } from '@/components';
 import { showToast } from '@/hooks/toast';
 import { useSubmit } from '@/hooks/useSubmit';
+import { sizes } from '@/theme';
 import { createTextSchema } from '@/utils/validation';
 
 const flagSchema = z.object({
@@ -58,7 +60,16 @@ export function FlagDialog({ targetType, targetId, onClose }: FlagDialogProps): 
         value={reason.value}
         onChange={reason.onChange}
       />
-      <FormTextField control={form.control} name="note" label={t('moderation.note')} multiline />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('moderation.note')}
+        multiline
+        style={styles.note}
+      />
     </FormDialog>
   );
 }
+
+// Starts at one line, so that the dialog fits a small phone.
+const styles = StyleSheet.create({ note: { minHeight: sizes.control } });

@@ -47,6 +47,17 @@ it('filters by status', async () => {
   expect(api.listRequests(LIST_ROUTE).at(-1)?.params).toEqual({ status: 'expired' });
 });
 
+it('starts with the search text of the route', async () => {
+  const { api } = await renderScreen(InvitationListScreen, {
+    user: createUser('property_manager'),
+    params: { searchText: 'Attic' },
+    stubs: { [LIST_ROUTE]: createPage([createInvitation()]) },
+  });
+
+  expect(screen.getByDisplayValue('Attic')).toBeVisible();
+  expect(api.listRequests(LIST_ROUTE)).toMatchObject([{ params: { q: 'Attic' } }]);
+});
+
 it('copies a code', async () => {
   const { adapters } = await renderInvitations();
 

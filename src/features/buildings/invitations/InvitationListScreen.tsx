@@ -17,7 +17,8 @@ import { LetterSheet } from './LetterSheet';
 
 function InvitationList({ building }: { building: MemberBuilding }): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const params = useLocalSearchParams<{ searchText?: string }>();
+  const [searchText, setSearchText] = useState(params.searchText ?? '');
   const [status, setStatus] = useState<InvitationStatus>();
   const [selectedInvitation, setSelectedInvitation] = useState<Invitation>();
   const [sheet, setSheet] = useState<'menu' | 'letters' | null>(null);
@@ -64,7 +65,11 @@ function InvitationList({ building }: { building: MemberBuilding }): ReactElemen
             }),
         }}
       >
-        <SearchField placeholder={t('buildings.invitations.search')} onSearch={setSearchText} />
+        <SearchField
+          placeholder={t('buildings.invitations.search')}
+          initialText={params.searchText}
+          onSearch={setSearchText}
+        />
         <BuildingSelector building={building} section="invitations" />
         <ChipGroup
           label={t('buildings.invitations.status')}

@@ -9,6 +9,7 @@ import {
   DetailListScreen,
   ErrorBanner,
   Icon,
+  Row,
   SearchField,
   useConfirmedAction,
 } from '@/components';
@@ -53,15 +54,13 @@ export function StaffAssignmentScreen(): ReactElement {
         />
       </Card>
     ) : (
-      <Card>
-        <BuildingRow
-          building={building}
-          trailing={
-            isAssigned && (
-              <Badge tone="success" icon="checkmark" label={t('buildings.assignment.assigned')} />
-            )
-          }
-        />
+      <Card gap="sm">
+        <BuildingRow building={building} />
+        {isAssigned && (
+          <Row>
+            <Badge tone="success" icon="checkmark" label={t('buildings.assignment.assigned')} />
+          </Row>
+        )}
       </Card>
     );
   }

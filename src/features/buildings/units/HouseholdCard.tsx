@@ -36,7 +36,13 @@ export function HouseholdCard({ unit, role }: { unit: Unit; role: UnitRole }): R
           icon="ticket"
           tone="accent"
           title={t('buildings.stats.codeCount', { count: occupancy.unusedCodeCount })}
-          subtitle={t('buildings.households.waiting')}
+          subtitle={t('buildings.units.invited')}
+          onPress={() =>
+            router.push({
+              pathname: '/manage/invitations',
+              params: { buildingId: unit.buildingId, searchText: unit.label },
+            })
+          }
         />
       )}
       {!occupancy?.members.length && !occupancy?.unusedCodeCount && (

@@ -60,6 +60,18 @@ it('opens the invitation form with the unit and role', async () => {
   );
 });
 
+it('leads from unused codes to the codes of the unit', async () => {
+  await renderUnit({
+    'GET /units/unit-1': createUnit({ occupancies: [createOccupancy({ unusedCodeCount: 1 })] }),
+  });
+
+  await pressControl(/1 unused code/);
+
+  expect(screen).toHavePathnameWithParams(
+    '/manage/invitations?buildingId=building-1&searchText=Attic',
+  );
+});
+
 it('renames the unit', async () => {
   const { api } = await renderUnit({ 'PUT /units/unit-1': createUnit() });
   await pressControl('More actions');

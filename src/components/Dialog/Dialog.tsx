@@ -72,7 +72,7 @@ export function Dialog({
               )}
             </Column>
             {children}
-            <Row wrap>
+            <Row style={styles.buttons}>
               <Button
                 grow
                 variant="outline"
@@ -109,4 +109,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },
+  // When the buttons are stacked, the confirming one is on top.
+  buttons: { flexWrap: 'wrap-reverse' },
 }));

@@ -24,10 +24,13 @@ export function TabListScreen<Item extends { id: string }>({
     progressViewOffset: statusBarSize.height,
     tintColor: useTheme().colors.muted,
   };
+  // Filters and a floating button leave little height between them.
+  const compact = Boolean(listProps.children && listProps.floatingAction);
   return (
     <Column fill>
       <PagedList
         {...listProps}
+        emptyState={listProps.emptyState && { compact, ...listProps.emptyState }}
         top={<TabHeader {...header} />}
         bottomInset={0}
         refreshAppearance={refreshAppearance}

@@ -75,6 +75,8 @@ export function TabHeader({ title, photoKey, search, allBuildings }: TabHeaderPr
             role="heading"
             variant="headline"
             color="onHeader"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.title}
           >

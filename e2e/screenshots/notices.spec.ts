@@ -2,8 +2,11 @@ import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
+import type { Building } from '@/api/types';
+
 import { pressButton } from '../support/phone';
 import { captureScreen } from './captureScreen';
+import { rewriteResponse } from './rewriteResponse';
 
 /** Leaves the requests for read markers unanswered, so that the seeded data stays unread. */
 async function openNotice(page: Page, title = /Water shut off/): Promise<void> {
@@ -26,6 +29,19 @@ captureScreen('notices-home', {
     'emptyBuildingManager',
   ],
   path: '/',
+});
+
+captureScreen('notices-setup', {
+  accounts: ['emptyBuildingManager'],
+  path: '/',
+  async prepare(page, t) {
+    await rewriteResponse<Building>(page, '/buildings/*', (building) => ({
+      ...building,
+      stats: building.stats && { ...building.stats, joinedUnitCount: 0 },
+    }));
+    await page.reload();
+    await page.getByText(t('notices.setup.title')).waitFor();
+  },
 });
 
 captureScreen('notices-board', {

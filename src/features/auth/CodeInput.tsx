@@ -83,7 +83,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     height: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.md,
+    borderRadius: radius.sm,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.field,

@@ -124,9 +124,18 @@ it('leads a property manager to the set-up of a building that nobody has joined'
     },
   });
 
-  await pressControl('Set up the building');
+  await pressControl(/Set up the building/);
 
   expect(screen).toHavePathname(`/manage/buildings/${BUILDING_ID}`);
+});
+
+it('offers no set-up once a unit has joined', async () => {
+  await renderScreen(HomeScreen, {
+    user: createUser('property_manager'),
+    stubs: { ...stubs, [`GET /buildings/${BUILDING_ID}`]: createBuilding() },
+  });
+
+  expect(screen.queryByText('Set up the building')).toBeNull();
 });
 
 it('loads the board on retry after an error', async () => {

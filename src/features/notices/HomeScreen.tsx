@@ -8,7 +8,6 @@ import type { NoticeType } from '@/api/types';
 import { ChipGroup, TabListScreen, type EmptyStateProps } from '@/components';
 import { PushExplanationCard } from '@/features/notifications/PushExplanationCard';
 import { SharedReportCards } from '@/features/reports/shared/SharedReportCards';
-import { useBuilding } from '@/hooks/queries/buildings';
 import { useNotices } from '@/hooks/queries/notices';
 import { useSharedReports } from '@/hooks/queries/sharedReports';
 import { useActiveBuilding } from '@/hooks/useMemberBuildings';
@@ -17,6 +16,7 @@ import { NOTICE_TYPE_APPEARANCES } from './appearance';
 import { BoardHeading } from './BoardHeading';
 import { HomeTiles } from './HomeTiles';
 import { NoticeCard } from './NoticeCard';
+import { SetupBanner } from './SetupBanner';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,35 +34,18 @@ export function HomeScreen(): ReactElement {
     { value: undefined, label: t('common.all') },
     ...noticeTypeValues.map((value) => ({ value, label: t(`notices.filters.${value}`) })),
   ];
-  const isUnoccupied =
-    useBuilding(building.id).data?.stats?.joinedUnitCount === 0 && building.isPropertyManager;
-
-  function getEmptyState(): EmptyStateProps {
-    if (type) {
-      return {
+  const emptyState: EmptyStateProps = type
+    ? {
         icon: NOTICE_TYPE_APPEARANCES[type].icon,
         title: t('notices.emptyFilter.title'),
         message: t('notices.emptyFilter.message'),
         action: { label: t('notices.emptyFilter.showAll'), onPress: () => setType(undefined) },
+      }
+    : {
+        icon: 'newspaper',
+        title: t('notices.empty.title'),
+        message: t(building.isStaff ? 'notices.empty.staffMessage' : 'notices.empty.message'),
       };
-    }
-    if (isUnoccupied) {
-      return {
-        icon: 'people',
-        title: t('notices.unoccupied.title'),
-        message: t('notices.unoccupied.message'),
-        action: {
-          label: t('notices.unoccupied.action'),
-          onPress: () => router.push(`/manage/buildings/${building.id}`),
-        },
-      };
-    }
-    return {
-      icon: 'newspaper',
-      title: t('notices.empty.title'),
-      message: t(building.isStaff ? 'notices.empty.staffMessage' : 'notices.empty.message'),
-    };
-  }
 
   return (
     <TabListScreen
@@ -72,7 +55,7 @@ export function HomeScreen(): ReactElement {
       }}
       query={query}
       searchText={searchText}
-      emptyState={!isFiltered && reports?.length ? null : { ...getEmptyState(), compact: true }}
+      emptyState={!isFiltered && reports?.length ? null : { ...emptyState, compact: true }}
       floatingAction={
         building.isStaff
           ? { label: t('notices.notice'), onPress: () => router.push('/notices/new') }
@@ -91,6 +74,7 @@ export function HomeScreen(): ReactElement {
     >
       {searchText === '' && (
         <>
+          {building.isPropertyManager && <SetupBanner buildingId={building.id} />}
           <HomeTiles building={building} />
           <PushExplanationCard />
           <BoardHeading buildingId={building.id} />

@@ -14,13 +14,11 @@ type Selection<Value> = {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange(value: Value): void;
+  /** The placeholder of the search field that a long list of options gets. */
+  searchPlaceholder?: string;
 };
 
-type SelectSheetProps<Value> = Omit<SheetProps, 'search'> &
-  Selection<Value> & {
-    /** The placeholder of the search field that a long list of options gets. */
-    searchPlaceholder?: string;
-  };
+type SelectSheetProps<Value> = Omit<SheetProps, 'search'> & Selection<Value>;
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
@@ -75,6 +73,7 @@ export function SelectField<Value>({
   options,
   value,
   onChange,
+  searchPlaceholder,
   ...fieldProps
 }: FieldProps & Selection<Value>): ReactElement {
   const { t } = useTranslation();
@@ -96,6 +95,7 @@ export function SelectField<Value>({
         options={options}
         value={value}
         onChange={onChange}
+        searchPlaceholder={searchPlaceholder}
       />
     </Field>
   );

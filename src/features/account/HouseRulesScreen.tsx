@@ -25,6 +25,7 @@ function BuildingRules(): ReactElement {
       {buildings.length > 1 && (
         <Card>
           <SelectField
+            searchPlaceholder={t('common.searchBuildings')}
             label={t('account.building')}
             options={buildings.map(({ id, name }) => ({ value: id, label: name }))}
             value={building.id}

@@ -134,6 +134,7 @@ export function NewReportScreen(): ReactElement {
       {category.value && <CategoryAdviceLinks category={category.value} />}
       {buildings.length > 1 && (
         <SelectField
+          searchPlaceholder={t('common.searchBuildings')}
           label={t('reports.form.building')}
           options={buildings.map(({ id, name, street }) => ({
             value: id,

@@ -14,9 +14,8 @@ import { useActiveBuilding } from '@/hooks/useMemberBuildings';
 
 import { NOTICE_TYPE_APPEARANCES } from './appearance';
 import { BoardHeading } from './BoardHeading';
-import { HomeTiles } from './HomeTiles';
+import { HomeShortcuts } from './HomeShortcuts';
 import { NoticeCard } from './NoticeCard';
-import { SetupBanner } from './SetupBanner';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -74,8 +73,7 @@ export function HomeScreen(): ReactElement {
     >
       {searchText === '' && (
         <>
-          {building.isPropertyManager && <SetupBanner buildingId={building.id} />}
-          <HomeTiles building={building} />
+          <HomeShortcuts building={building} />
           <PushExplanationCard />
           <BoardHeading buildingId={building.id} />
         </>

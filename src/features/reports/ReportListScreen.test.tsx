@@ -115,7 +115,7 @@ it('hides the staff controls from a resident', async () => {
 });
 
 describe('news', () => {
-  function renderListWithNews() {
+  function renderListWithNews(url = `/reports/${REPORT_ID}`) {
     return renderScreen(ReportListScreen, {
       stubs: {
         'GET /reports': createPage([
@@ -123,7 +123,7 @@ describe('news', () => {
           createReport({ id: 'other', description: 'The door is stuck.' }),
         ]),
         'GET /me/counts': createUnreadCounts({ notifications: 1, reports: 1 }),
-        'GET /notifications': createPage([createNotification({ url: `/reports/${REPORT_ID}` })]),
+        'GET /notifications': createPage([createNotification({ url })]),
       },
     });
   }
@@ -144,6 +144,15 @@ describe('news', () => {
     await emitSocketEvent('changed', { resources: ['counts'] });
 
     expect(screen.queryByLabelText('Unread')).toBeNull();
+  });
+
+  it('leads to a subscribed shared report that has news', async () => {
+    await renderListWithNews('/shared-reports/shared-1');
+    await screen.findByText('News on a repair that affects you');
+
+    await pressControl('News on a repair that affects you');
+
+    expect(screen).toHavePathname('/shared-reports/shared-1');
   });
 
   it('requests no notifications while no report has news', async () => {

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportSummary } from '@/api/types';
 import { Banner, TabListScreen, type EmptyStateProps } from '@/components';
-import { useHasReportNews } from '@/hooks/queries/notifications';
+import { useReportNewsUrls } from '@/hooks/queries/notifications';
 import { useReports } from '@/hooks/queries/reports';
 import { useActiveBuilding, useMemberBuildings } from '@/hooks/useMemberBuildings';
 import { useOutboxEntries } from '@/hooks/useOutbox';
@@ -33,6 +33,19 @@ function RefusedChangeBanner(): ReactElement | undefined {
   );
 }
 
+/** The tab's count includes news of a subscribed shared report, which has no row in the list. */
+function SharedNewsBanner({ newsUrls }: { newsUrls: string[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const url = newsUrls.find((candidate) => candidate.startsWith('/shared-reports/'));
+  return url === undefined ? null : (
+    <Banner
+      icon="people"
+      message={t('reports.list.sharedNews')}
+      onPress={() => router.push(url as Href)}
+    />
+  );
+}
+
 export function ReportListScreen(): ReactElement {
   const { t } = useTranslation();
   const activeBuilding = useActiveBuilding();
@@ -50,7 +63,7 @@ export function ReportListScreen(): ReactElement {
   );
   const filter = chosenFilter ?? (isStaff && !searchText ? 'open' : 'all');
   const query = useReports({ ...toReportFilters(filter), buildingId, q: searchText || undefined });
-  const hasNews = useHasReportNews();
+  const newsUrls = useReportNewsUrls();
   // After a lost reply, the list can have a report that is still in the outbox.
   const unsentEntries = useOutboxEntries('createReport').filter(
     (entry) => !query.data?.some(({ clientId }) => clientId === entry.clientId),
@@ -90,7 +103,7 @@ export function ReportListScreen(): ReactElement {
         renderItem={(report) => (
           <ReportRow
             report={report}
-            isUnread={hasNews(report.id)}
+            isUnread={newsUrls.includes(`/reports/${report.id}`)}
             showsBuilding={buildings.length > 1}
             onOfferSharing={() => setReportToShare(report)}
           />
@@ -108,6 +121,7 @@ export function ReportListScreen(): ReactElement {
           <StatusChips isStaff={isStaff} filter={filter} onChange={setChosenFilter} />
         )}
         <RefusedChangeBanner />
+        <SharedNewsBanner newsUrls={newsUrls} />
         {unsentEntries.map((entry) => (
           <UnsentReportRow key={entry.clientId} entry={entry} />
         ))}

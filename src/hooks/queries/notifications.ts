@@ -33,10 +33,10 @@ async function listUnreadUrls(): Promise<string[]> {
 }
 
 /**
- * Returns a function that tells whether one of the newest unread notifications is about a report.
- * One request serves a whole list, and none is made while no report has news.
+ * The URLs of the newest unread notifications. One request serves a whole list of reports, and none
+ * is made while no report has news.
  */
-export function useHasReportNews(): (reportId: string) => boolean {
+export function useReportNewsUrls(): string[] {
   const hasNews = (useUnreadCounts()?.reports ?? 0) > 0;
   const { data: urls = [] } = useQuery({
     queryKey: UNREAD_URLS_KEY,
@@ -44,7 +44,7 @@ export function useHasReportNews(): (reportId: string) => boolean {
     enabled: hasNews,
     meta: { offlinePriority: 'low' },
   });
-  return (reportId) => hasNews && urls.some((url) => url.includes(reportId));
+  return hasNews ? urls : [];
 }
 
 /** Returns the function that undoes the change. */

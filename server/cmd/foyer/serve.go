@@ -9,6 +9,7 @@ import (
 	"net"
 	"net/http"
 	"net/url"
+	"runtime"
 	"time"
 
 	"gocloud.dev/blob"
@@ -20,7 +21,13 @@ import (
 	"foyer/internal/media"
 )
 
+// heapBallastBytes raises the garbage collector's heap goal by a constant. The live heap of a busy
+// server is about 12 MB, and a higher GOGC would also multiply the memory of open sockets.
+const heapBallastBytes = 12 << 20
+
 func runServe(ctx context.Context, _ []string) error {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
+
 	configuration, err := config.LoadServer()
 	if err != nil {
 		return err

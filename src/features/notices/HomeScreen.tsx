@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
       }}
       query={query}
       searchText={searchText}
-      emptyState={!isFiltered && reports?.length ? null : { ...emptyState, compact: true }}
+      emptyState={!isFiltered && reports?.length ? null : emptyState}
       floatingAction={
         building.isStaff
           ? { label: t('notices.notice'), onPress: () => router.push('/notices/new') }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { UnitPage } from '@/api/types';
+import type { Building, UnitPage } from '@/api/types';
 
 import { pressButton } from '../support/phone';
 import { chooseImportFile, IMPORT_LINES } from '../support/unitImport';
@@ -50,8 +50,13 @@ captureScreen('buildings-detail-empty', {
       ...unitPage,
       items: [],
     }));
+    await rewriteResponse<Building>(page, '/buildings/*', (building) => ({
+      ...building,
+      stats: building.stats && { ...building.stats, unitCount: 0 },
+    }));
     await pressButton(page, /Birch Gardens/);
-    await page.getByText(t('buildings.units.emptyMessage')).scrollIntoViewIfNeeded();
+    await page.reload();
+    await page.getByText(t('buildings.units.emptyMessage')).waitFor();
   },
 });
 captureManagement('detail-menu', 'buildings', (t) => [LINDEN_COURT, t('common.moreActions')]);

@@ -47,7 +47,7 @@ export function AdviceScreen(): ReactElement {
         )
       }
       emptyState={{
-        compact: filter !== 'all',
+        compact: true,
         icon: filter === 'saved' ? 'bookmark' : 'book',
         title: t(`articles.empty.${emptyKey}.title`),
         message: t(`articles.empty.${emptyKey}.message`),

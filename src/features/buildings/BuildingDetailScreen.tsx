@@ -29,6 +29,7 @@ function BuildingDetail({ building }: { building: MemberBuilding }): ReactElemen
   const [searchText, setSearchText] = useState('');
   const [overlay, setOverlay] = useState<'menu' | 'newUnit' | null>(null);
   const units = useUnits(id, searchText);
+  const isBuildingEmpty = searchText === '' && units.data?.length === 0;
   const deleteBuilding = useDeleteBuilding();
   const deletion = useConfirmedAction();
   const managesOthers = useMemberBuildings().some(
@@ -77,7 +78,9 @@ function BuildingDetail({ building }: { building: MemberBuilding }): ReactElemen
         }}
         floatingAction={{ label: t('buildings.units.add'), onPress: () => setOverlay('newUnit') }}
       >
-        <SearchField placeholder={t('buildings.units.search')} onSearch={setSearchText} />
+        {!isBuildingEmpty && (
+          <SearchField placeholder={t('buildings.units.search')} onSearch={setSearchText} />
+        )}
         <ErrorBanner error={deletion.error} />
         {searchText === '' && <BuildingOverview buildingId={id} />}
       </DetailListScreen>

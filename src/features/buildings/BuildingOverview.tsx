@@ -13,12 +13,13 @@ import { BuildingStatTiles } from './BuildingStatTiles';
 export function BuildingOverview({ buildingId }: { buildingId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: building } = useBuilding(buildingId);
+  const hasUnits = Boolean(building?.stats?.unitCount);
   const lacksEmergencyContact = building?.contacts.every(({ kind }) => kind !== 'emergency');
 
   return (
     <>
       {building?.photoKey && <PhotoImage fullSize photo={building.photoKey} style={styles.photo} />}
-      {building?.stats && <BuildingStatTiles stats={building.stats} />}
+      {building?.stats && hasUnits && <BuildingStatTiles stats={building.stats} />}
       <Card>
         <ListRow
           icon="create"
@@ -47,7 +48,7 @@ export function BuildingOverview({ buildingId }: { buildingId: string }): ReactE
         />
       </Card>
       <SectionHeader title={t('buildings.units.title')}>
-        {Boolean(building?.stats?.unitCount) && (
+        {hasUnits && (
           <Button
             compact
             variant="text"

@@ -100,6 +100,11 @@ describe('contacts', () => {
     await fillField('Phone number', phone);
   }
 
+  async function removePlumber() {
+    await pressControl('Plumber');
+    await pressControl('Remove Plumber');
+  }
+
   it('saves an added contact', async () => {
     const { api } = await renderEditForm();
 
@@ -125,7 +130,7 @@ describe('contacts', () => {
     const { api } = await renderEditForm();
     await addContact('Locksmith', '030 23125 330');
 
-    await pressControl('Remove Plumber');
+    await removePlumber();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Locksmith');
     expect(await saveContacts(api)).toMatchObject([office, { name: 'Locksmith' }]);
@@ -164,7 +169,7 @@ describe('contacts', () => {
 
   it('restores the stored contacts when the draft is discarded', async () => {
     const { api } = await renderEditForm();
-    await pressControl('Remove Plumber');
+    await removePlumber();
     await addContact('Locksmith', '030 23125 330');
 
     await pressControl('Discard draft');

@@ -3,7 +3,7 @@ import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Contact } from '@/api/types';
-import { Button, Card, Column, Icon, IconButton, ListRow, Row } from '@/components';
+import { Button, Card, Icon, IconButton, ListRow } from '@/components';
 import { joinCaption } from '@/i18n/formatters';
 
 import { buildingLimits, contactSchema, type BuildingFormValues } from './buildingForm';
@@ -30,27 +30,30 @@ function ContactCard({ form, index, initialContact, onRemove }: ContactCardProps
     defaultValue: initialContact,
   });
   const title = name.trim() || t('buildings.contacts.new');
+  const summary = {
+    icon: kind === 'emergency' ? 'warning' : 'call',
+    tone: kind === 'emergency' ? 'danger' : 'primary',
+    title,
+    subtitle: joinCaption(t(`buildings.contacts.kinds.${kind}`), phone || email),
+  } as const;
 
-  return (
+  return isExpanded ? (
     <Card gap="lg">
-      <Row gap="xs">
-        <Column fill>
-          <ListRow
-            icon={kind === 'emergency' ? 'warning' : 'call'}
-            tone={kind === 'emergency' ? 'danger' : 'primary'}
-            title={title}
-            subtitle={joinCaption(t(`buildings.contacts.kinds.${kind}`), phone || email)}
-            trailing={!isExpanded && <Icon name="create-outline" size={22} color="link" />}
-            onPress={isExpanded ? undefined : (): void => setIsExpanded(true)}
+      <ListRow
+        {...summary}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            label={t('buildings.contacts.remove', { name: title })}
+            onPress={onRemove}
           />
-        </Column>
-        <IconButton
-          icon="trash-outline"
-          label={t('buildings.contacts.remove', { name: title })}
-          onPress={onRemove}
-        />
-      </Row>
-      {isExpanded && <ContactFields form={form} index={index} />}
+        }
+      />
+      <ContactFields form={form} index={index} />
+    </Card>
+  ) : (
+    <Card onPress={() => setIsExpanded(true)}>
+      <ListRow {...summary} trailing={<Icon name="chevron-down" size={18} color="secondary" />} />
     </Card>
   );
 }

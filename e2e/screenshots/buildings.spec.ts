@@ -5,7 +5,7 @@ import type { Building, UnitPage } from '@/api/types';
 
 import { pressButton } from '../support/phone';
 import { chooseImportFile, IMPORT_LINES } from '../support/unitImport';
-import { captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
 import { rewriteResponse } from './rewriteResponse';
 
 /** Captures what a property manager sees after pressing the buttons of `listButtons` in order. */
@@ -29,14 +29,7 @@ const LINDEN_COURT = /Linden Court 12.*Lindenstraße/;
 const managers = ['propertyManager' as const, 'emptyBuildingManager' as const];
 
 captureScreen('buildings-contacts', {
-  accounts: [
-    'resident',
-    'owner',
-    'buildingManager',
-    'propertyManager',
-    'emptyBuildingResident',
-    'emptyBuildingManager',
-  ],
+  accounts: ALL_ACCOUNTS,
   path: '/contacts',
 });
 

@@ -16,6 +16,16 @@ type Capture = {
   prepare?(page: Page, t: TFunction): Promise<unknown>;
 };
 
+/** Each role, and a resident and a property manager of the empty building. */
+export const ALL_ACCOUNTS: SeededAccount[] = [
+  'resident',
+  'owner',
+  'buildingManager',
+  'propertyManager',
+  'emptyBuildingResident',
+  'emptyBuildingManager',
+];
+
 const ANIMATION_DURATION_MS = 700;
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 

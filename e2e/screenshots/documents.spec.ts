@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 
 import { chooseTextFiles } from '../support/files';
 import { pressButton, setAirplaneMode } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
 
 const FOLDER_PATH = '/documents/folders/contracts';
 
@@ -27,14 +27,7 @@ function openDetails(page: Page, t: TFunction): Promise<void> {
 }
 
 captureScreen('documents-overview', {
-  accounts: [
-    'resident',
-    'owner',
-    'buildingManager',
-    'propertyManager',
-    'emptyBuildingResident',
-    'emptyBuildingManager',
-  ],
+  accounts: ALL_ACCOUNTS,
   path: '/documents',
 });
 
@@ -48,14 +41,7 @@ captureScreen('documents-offline', {
 });
 
 captureScreen('documents-folder', {
-  accounts: [
-    'resident',
-    'owner',
-    'buildingManager',
-    'propertyManager',
-    'emptyBuildingResident',
-    'emptyBuildingManager',
-  ],
+  accounts: ALL_ACCOUNTS,
   path: '/documents/folders/operating_costs',
 });
 

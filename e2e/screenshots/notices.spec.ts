@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import type { Building } from '@/api/types';
 
 import { pressButton } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
 import { rewriteResponse } from './rewriteResponse';
 
 /** Leaves the requests for read markers unanswered, so that the seeded data stays unread. */
@@ -20,14 +20,7 @@ async function openMenu(page: Page, t: TFunction): Promise<void> {
 }
 
 captureScreen('notices-home', {
-  accounts: [
-    'resident',
-    'owner',
-    'buildingManager',
-    'propertyManager',
-    'emptyBuildingResident',
-    'emptyBuildingManager',
-  ],
+  accounts: ALL_ACCOUNTS,
   path: '/',
 });
 
@@ -140,13 +133,6 @@ captureScreen('notices-new-buildings', {
 });
 
 captureScreen('notices-appointments', {
-  accounts: [
-    'resident',
-    'owner',
-    'buildingManager',
-    'propertyManager',
-    'emptyBuildingResident',
-    'emptyBuildingManager',
-  ],
+  accounts: ALL_ACCOUNTS,
   path: '/appointments',
 });

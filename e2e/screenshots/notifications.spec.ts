@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { NotificationSettings } from '@/api/types';
 
-import { captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
 
 async function setPushPermission(page: Page, permission: string): Promise<void> {
   await page.evaluate((value) => localStorage.setItem('preview.pushPermission', value), permission);
@@ -11,14 +11,7 @@ async function setPushPermission(page: Page, permission: string): Promise<void> 
 }
 
 captureScreen('notifications-inbox', {
-  accounts: [
-    'resident',
-    'owner',
-    'buildingManager',
-    'propertyManager',
-    'emptyBuildingResident',
-    'emptyBuildingManager',
-  ],
+  accounts: ALL_ACCOUNTS,
   path: '/notifications',
 });
 

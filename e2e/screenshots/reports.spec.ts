@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { API_URL } from '../support/addresses';
 import type { SeededAccount } from '../support/api';
 import { getVisibleText, pressButton, setAirplaneMode } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
 
 type Preparation = (page: Page, t: TFunction) => Promise<unknown>;
 
@@ -51,14 +51,7 @@ async function fillUrgentReport(page: Page, t: TFunction) {
 }
 
 captureScreen('reports-list', {
-  accounts: [
-    'resident',
-    'owner',
-    'buildingManager',
-    'propertyManager',
-    'emptyBuildingResident',
-    'emptyBuildingManager',
-  ],
+  accounts: ALL_ACCOUNTS,
   path: '/reports',
 });
 

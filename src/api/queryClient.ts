@@ -17,12 +17,6 @@ declare module '@tanstack/react-query' {
 // Socket events invalidate queries, so a short-lived result needs no refetch on mount.
 const STALE_TIME_MS = 30_000;
 
-/** Options of an idempotent mutation that waits for the connection instead of failing. */
-export const RETRY_WHEN_ONLINE = {
-  networkMode: 'offlineFirst',
-  retry: (_failureCount: number, error: Error): boolean => getFailure(error).reason === 'network',
-} as const;
-
 /** `reportError` receives the errors that are bugs, as opposed to failed requests. */
 export function createQueryClient(reportError: (error: Error) => void): QueryClient {
   const reportUnexpectedError = (error: Error): void => {

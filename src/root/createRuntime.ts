@@ -9,8 +9,8 @@ import { TokenStore } from '@/api/tokenStore';
 import type { Runtime } from '@/context/runtime';
 import { handleExpiredSession } from '@/context/session';
 import { createChatSenders } from '@/features/chat/outboxSenders';
-import { createNoticeSenders } from '@/features/notices/outboxSenders';
 import { createReportSenders } from '@/features/reports/outboxSenders';
+import { createReadMarkerSenders } from '@/hooks/readMarkers';
 import { GuardedStorage } from '@/redux/guardedStorage';
 import { OutboxWorker } from '@/redux/outboxWorker';
 import { restoreQuerySnapshot } from '@/redux/querySnapshot';
@@ -29,7 +29,7 @@ export async function createRuntime(adapters: Adapters, apiUrl: string): Promise
   const outboxWorker = new OutboxWorker({
     store,
     senders: {
-      ...createNoticeSenders(queryClient),
+      ...createReadMarkerSenders(queryClient),
       ...createReportSenders(queryClient),
       ...createChatSenders(queryClient, socket),
     },

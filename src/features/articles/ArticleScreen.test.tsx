@@ -3,11 +3,12 @@ import { noop } from 'es-toolkit';
 import { Image } from 'expo-image';
 
 import type { Article } from '@/api/types';
-import type { Stubs } from '@test/FakeApi';
+import { createProblem, type Stubs } from '@test/FakeApi';
 import { ARTICLE_ID, createArticle } from '@test/fixtures/articles';
 import { createPage } from '@test/fixtures/users';
-import { advanceTime, pressControl, renderScreen } from '@test/renderScreen';
+import { advanceTime, closeApp, pressControl, renderScreen } from '@test/renderScreen';
 
+import { AdviceScreen } from './AdviceScreen';
 import { ArticleScreen } from './ArticleScreen';
 
 const READ_ROUTE = 'POST /articles/article-1/read';
@@ -72,6 +73,19 @@ it.each(['foyer://account', 'sms:112', '/account'])(
 it('sends the read marker once, also when it is refused', async () => {
   const { api } = await renderArticle();
   await advanceTime(1000);
+
+  expect(api.listRequests(READ_ROUTE)).toHaveLength(1);
+});
+
+it('sends a failed read marker again after a restart', async () => {
+  const { adapters } = await renderArticle({}, { [READ_ROUTE]: createProblem(503, 'unavailable') });
+  await closeApp();
+
+  const { api } = await renderScreen(AdviceScreen, {
+    adapters,
+    user: null,
+    stubs: { [READ_ROUTE]: null },
+  });
 
   expect(api.listRequests(READ_ROUTE)).toHaveLength(1);
 });

@@ -15,7 +15,6 @@ import {
 } from '@/components';
 import { useArticle, useMarkArticleRead } from '@/hooks/queries/articles';
 import { useMarkTargetRead } from '@/hooks/queries/notifications';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocale } from '@/hooks/useLocale';
 import { formatDate, joinCaption } from '@/i18n/formatters';
 import { spacing } from '@/theme';
@@ -25,12 +24,11 @@ import { ArticleCard } from './ArticleCard';
 import { ArticleIntroduction } from './ArticleIntroduction';
 import { useBookmarkAction } from './useBookmarkAction';
 
-/** Runs on opening and on reconnect. A rollback of the marker does not run it again. */
+/** Runs on opening. A rollback of the marker does not run it again. */
 function useReadMarker({ id, read }: Article): void {
   const markRead = useMarkArticleRead();
-  const isOnline = useIsOnline();
-  const markIfUnread = useEffectEvent(() => isOnline && !read && markRead(id));
-  useEffect(() => void markIfUnread(), [id, isOnline]);
+  const markIfUnread = useEffectEvent(() => !read && markRead(id));
+  useEffect(() => void markIfUnread(), [id]);
 }
 
 function ArticleContent({

@@ -17,7 +17,7 @@ export function useSignOut(): () => Promise<void> {
     const { entries } = runtime.store.getState().outbox;
     // A read marker holds nothing that the user wrote.
     const count = entries.filter(
-      (entry) => entry.userId === userId && entry.kind !== 'markNoticeRead',
+      (entry) => entry.userId === userId && entry.kind !== 'markRead',
     ).length;
     const isConfirmed = await requestConfirmation({
       icon: 'log-out',

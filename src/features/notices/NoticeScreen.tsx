@@ -15,7 +15,7 @@ import { splitAttachments } from './attachments';
 import { NoticeContentCard } from './NoticeContentCard';
 import { NoticeMenu } from './NoticeMenu';
 import { ReachCard } from './ReachCard';
-import { useMarkNoticeRead } from './useMarkNoticeRead';
+import { useReadMarker } from './useReadMarker';
 
 function AttachmentRow({ file }: { file: MediaFile }): ReactElement {
   return <FileRow file={file} cachedFile={useCachedFile(file)} />;
@@ -29,7 +29,7 @@ function NoticeDetails({
   building: MemberBuilding;
 }): ReactElement {
   const { t } = useTranslation();
-  useMarkNoticeRead(notice);
+  useReadMarker(notice);
 
   return (
     <>

@@ -6,11 +6,11 @@ import {
   getArticle,
   listArticles,
   listOfflineArticles,
-  markArticleRead,
   setArticleSaved,
 } from '@/api/services/articles';
 import type { Article, ArticleSummary, QueryParams } from '@/api/types';
 
+import { useEnqueueReadMarker } from '../readMarkers';
 import { showErrorToast } from '../toast';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
@@ -108,11 +108,11 @@ export function useArticle(id: string): UseQueryResult<Article> {
 
 export function useMarkArticleRead(): (id: string) => void {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: markArticleRead,
-    onMutate: (id) => setCachedFlags(queryClient, id, { read: true }),
-    onError: (_error, _id, rollBack) => rollBack?.(),
-  }).mutate;
+  const enqueueReadMarker = useEnqueueReadMarker();
+  return (id) => {
+    setCachedFlags(queryClient, id, { read: true });
+    enqueueReadMarker({ resource: 'articles', id });
+  };
 }
 
 export function useToggleArticleSaved(): (article: ArticleSummary) => void {

@@ -1,14 +1,12 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 
-import { RETRY_WHEN_ONLINE } from '@/api/queryClient';
 import {
   createDocument,
   deleteDocument,
   getDocument,
   getDocumentOverview,
   listDocuments,
-  markDocumentOpened,
   previewDocumentAudience,
   updateDocument,
 } from '@/api/services/documents';
@@ -20,6 +18,7 @@ import type {
   QueryParams,
 } from '@/api/types';
 
+import { useEnqueueReadMarker } from '../readMarkers';
 import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 import { createWriteHook } from './writes';
@@ -99,22 +98,19 @@ function addOpenedDocument(
 /** Returns a function that shows a document as opened at once, and undoes that if the server refuses. */
 export function useMarkDocumentOpened(): (document: Document) => void {
   const queryClient = useQueryClient();
-  return useMutation({
-    ...RETRY_WHEN_ONLINE,
-    mutationFn: (document: Document) => markDocumentOpened(document.id),
-    onMutate(document) {
-      updateListItem<Document>(queryClient, documentKeys.lists, document.id, { isNew: false });
-      queryClient.setQueryData<Document>(
-        [...documentKeys.details, document.id],
-        (detail) => detail && { ...detail, isNew: false },
-      );
-      queryClient.setQueryData<DocumentOverview>(
-        [...documentKeys.overviews, document.buildingId],
-        (overview) => overview && addOpenedDocument(overview, document),
-      );
-    },
-    onError: () => refetchDocuments(queryClient),
-  }).mutate;
+  const enqueueReadMarker = useEnqueueReadMarker();
+  return (document) => {
+    updateListItem<Document>(queryClient, documentKeys.lists, document.id, { isNew: false });
+    queryClient.setQueryData<Document>(
+      [...documentKeys.details, document.id],
+      (detail) => detail && { ...detail, isNew: false },
+    );
+    queryClient.setQueryData<DocumentOverview>(
+      [...documentKeys.overviews, document.buildingId],
+      (overview) => overview && addOpenedDocument(overview, document),
+    );
+    enqueueReadMarker({ resource: 'documents', id: document.id });
+  };
 }
 
 export const useCreateDocument = createWriteHook(createDocument, refetchDocuments);

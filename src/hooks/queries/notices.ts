@@ -21,6 +21,7 @@ import type {
   UpdateNoticeRequest,
 } from '@/api/types';
 
+import { useEnqueueReadMarker } from '../readMarkers';
 import { useDetailQuery } from './detail';
 import { findListItem, updateListItem, usePagedQuery, type PagedQuery } from './pagination';
 
@@ -76,21 +77,24 @@ export function useNoticeReach(id: string): UseQueryResult<NoticeReach> {
   });
 }
 
-export function refetchNotices(queryClient: QueryClient): Promise<void> {
+function refetchNotices(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: noticeKeys.all });
 }
 
-export function markCachedNoticeRead(
-  queryClient: QueryClient,
-  { id, buildingId, scheduled }: Notice,
-): void {
-  updateListItem<Notice>(queryClient, noticeKeys.lists, id, { read: true });
-  if (!scheduled) {
-    queryClient.setQueryData<BoardSummary>(
-      [...noticeKeys.summaries, buildingId],
-      (summary) => summary && { ...summary, unreadCount: Math.max(summary.unreadCount - 1, 0) },
-    );
-  }
+/** Returns a function that shows a notice as read at once, and undoes that if the server refuses. */
+export function useMarkNoticeRead(): (notice: Notice) => void {
+  const queryClient = useQueryClient();
+  const enqueueReadMarker = useEnqueueReadMarker();
+  return ({ id, buildingId, scheduled }) => {
+    updateListItem<Notice>(queryClient, noticeKeys.lists, id, { read: true });
+    if (!scheduled) {
+      queryClient.setQueryData<BoardSummary>(
+        [...noticeKeys.summaries, buildingId],
+        (summary) => summary && { ...summary, unreadCount: Math.max(summary.unreadCount - 1, 0) },
+      );
+    }
+    enqueueReadMarker({ resource: 'notices', id });
+  };
 }
 
 function storeNotice(queryClient: QueryClient, notice: Notice): void {

@@ -18,7 +18,7 @@ export type OutboxPayloads = {
   createReport: Payload<CreateReportRequest>;
   createReportComment: Payload<CreateReportCommentRequest> & { reportId: string };
   changeReportStatus: Payload<ChangeReportStatusRequest> & { reportId: string };
-  markNoticeRead: { noticeId: string };
+  markRead: { resource: 'articles' | 'documents' | 'notices'; id: string };
   sendMessage: Payload<SendMessageEvent>;
 };
 

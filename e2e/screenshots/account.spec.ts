@@ -5,7 +5,7 @@ import type { User } from '@/api/types';
 import logins from '../../dev/logins.json';
 import { API_URL } from '../support/addresses';
 import { getVisibleText, pressButton } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ROLES, captureScreen } from './captureScreen';
 import { rewriteResponse } from './rewriteResponse';
 
 function scrollToHeading(page: Page, name: string) {
@@ -15,15 +15,15 @@ function scrollToHeading(page: Page, name: string) {
 }
 
 captureScreen('account-profile', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
+  accounts: ALL_ROLES,
   path: '/account',
 });
-captureScreen('account-password', { accounts: ['resident'], path: '/account/password' });
-captureScreen('account-email', { accounts: ['resident'], path: '/account/email' });
-captureScreen('account-confirm-email', { accounts: ['resident'], path: '/account/confirm-email' });
-captureScreen('account-add-home', { accounts: ['resident'], path: '/account/add-home' });
+captureScreen('account-password', { accounts: ALL_ROLES, path: '/account/password' });
+captureScreen('account-email', { accounts: ALL_ROLES, path: '/account/email' });
+captureScreen('account-confirm-email', { accounts: ALL_ROLES, path: '/account/confirm-email' });
+captureScreen('account-add-home', { accounts: ALL_ROLES, path: '/account/add-home' });
 captureScreen('account-house-rules', {
-  accounts: ['owner', 'emptyBuildingResident'],
+  accounts: [...ALL_ROLES, 'emptyBuildingResident'],
   path: '/account/house-rules',
 });
 captureScreen('account-forgot-password', { accounts: [null], path: '/forgot-password' });

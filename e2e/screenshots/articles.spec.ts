@@ -6,7 +6,7 @@ import type { ArticlePage, Problem } from '@/api/types';
 import { API_URL } from '../support/addresses';
 import type { SeededAccount } from '../support/api';
 import { setAirplaneMode } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ROLES, captureScreen } from './captureScreen';
 import { rewriteResponse } from './rewriteResponse';
 
 type Step = (page: Page, t: TFunction) => Promise<unknown>;
@@ -104,7 +104,7 @@ const openAiring = createReaderStep(
 const openMenu = createButtonStep('common.moreActions');
 
 captureScreen('articles-feed', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
+  accounts: ALL_ROLES,
   path: '/advice',
 });
 captureSteps('feed-empty', 'emptyBuildingResident', '/advice', hideArticles);
@@ -129,12 +129,14 @@ captureSteps(
   createOptionStep('articles.topics.moving'),
 );
 
-captureSteps(
-  'reader',
-  'resident',
-  '/advice',
-  createReaderStep('articles.topics.safety', /^(Water leak|Wasserschaden)/),
-);
+for (const account of ALL_ROLES) {
+  captureSteps(
+    'reader',
+    account,
+    '/advice',
+    createReaderStep('articles.topics.safety', /^(Water leak|Wasserschaden)/),
+  );
+}
 captureSteps('reader-table', 'resident', '/advice', openAiring, createScrollStep(560));
 captureSteps('reader-related', 'resident', '/advice', openAiring, createScrollStep(5000));
 captureSteps(

@@ -16,12 +16,14 @@ type Capture = {
   prepare?(page: Page, t: TFunction): Promise<unknown>;
 };
 
-/** Each role, and a resident and a property manager of the empty building. */
-export const ALL_ACCOUNTS: SeededAccount[] = [
+export const ALL_ROLES: SeededAccount[] = [
   'resident',
   'owner',
   'buildingManager',
   'propertyManager',
+];
+export const ALL_ACCOUNTS: SeededAccount[] = [
+  ...ALL_ROLES,
   'emptyBuildingResident',
   'emptyBuildingManager',
 ];

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { pressButton, setAirplaneMode } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ROLES, captureScreen } from './captureScreen';
 
 const path = '/messages';
 const PEER_MESSAGE = 'Would you like to see it this evening?';
@@ -21,12 +21,12 @@ async function startChat(page: Page, t: TFunction, name: string) {
 }
 
 captureScreen('chat-list', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
+  accounts: [...ALL_ROLES, 'emptyBuildingResident'],
   path,
 });
 
 captureScreen('chat-new', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
+  accounts: [...ALL_ROLES, 'emptyBuildingResident'],
   path: '/conversations/new',
 });
 
@@ -91,7 +91,7 @@ captureScreen('chat-block-dialog', {
 });
 
 captureScreen('chat-empty', {
-  accounts: ['resident'],
+  accounts: ALL_ROLES,
   path,
   prepare: (page, t) => startChat(page, t, 'Amira Saleh'),
 });
@@ -103,6 +103,6 @@ captureScreen('chat-read-only', {
 });
 
 captureScreen('chat-blocked-members', {
-  accounts: ['owner', 'resident'],
+  accounts: ALL_ROLES,
   path: '/account/blocked',
 });

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 
 import { chooseTextFiles } from '../support/files';
 import { pressButton, setAirplaneMode } from '../support/phone';
-import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, ALL_ROLES, captureScreen } from './captureScreen';
 
 const FOLDER_PATH = '/documents/folders/contracts';
 
@@ -46,7 +46,7 @@ captureScreen('documents-folder', {
 });
 
 captureScreen('documents-search', {
-  accounts: ['owner', 'emptyBuildingResident'],
+  accounts: [...ALL_ROLES, 'emptyBuildingResident'],
   path: '/documents/search',
 });
 
@@ -112,7 +112,7 @@ captureScreen('documents-upload-preview', {
   },
 });
 
-captureScreen('documents-storage-empty', { accounts: ['resident'], path: '/account/storage' });
+captureScreen('documents-storage-empty', { accounts: ALL_ROLES, path: '/account/storage' });
 
 captureScreen('documents-storage', {
   accounts: ['resident'],

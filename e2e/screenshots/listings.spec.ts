@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Listing } from '@/api/types';
 
 import { pressButton } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ROLES, captureScreen } from './captureScreen';
 import { rewriteResponse } from './rewriteResponse';
 
 const path = '/listings';
@@ -24,7 +24,7 @@ async function openMenu(page: Page, t: TFunction): Promise<void> {
 }
 
 captureScreen('listings-list', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
+  accounts: [...ALL_ROLES, 'emptyBuildingResident'],
   path,
 });
 
@@ -53,7 +53,7 @@ captureScreen('listings-subscriptions', {
 });
 
 captureScreen('listings-new', {
-  accounts: ['resident', 'emptyBuildingManager'],
+  accounts: [...ALL_ROLES, 'emptyBuildingManager'],
   path: '/listings/new',
 });
 
@@ -64,7 +64,7 @@ captureScreen('listings-new-invalid', {
 });
 
 captureScreen('listings-detail', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
+  accounts: ALL_ROLES,
   path,
   prepare: (page) => pressButton(page, /Garage space/),
 });

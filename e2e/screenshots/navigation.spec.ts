@@ -4,12 +4,12 @@ import { range } from 'es-toolkit';
 import type { User } from '@/api/types';
 
 import { pressButton } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ROLES, captureScreen } from './captureScreen';
 
 captureScreen('navigation-not-found', { accounts: ['resident'], path: '/unknown' });
 
 captureScreen('navigation-drawer', {
-  accounts: ['resident', 'propertyManager'],
+  accounts: ALL_ROLES,
   path: '/',
   prepare: (page, t) => pressButton(page, t('common.openMenu')),
 });

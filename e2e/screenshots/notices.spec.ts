@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import type { Building } from '@/api/types';
 
 import { pressButton } from '../support/phone';
-import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, ALL_ROLES, captureScreen } from './captureScreen';
 import { rewriteResponse } from './rewriteResponse';
 
 /** Leaves the requests for read markers unanswered, so that the seeded data stays unread. */
@@ -54,7 +54,7 @@ captureScreen('notices-search', {
 });
 
 captureScreen('notices-detail', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager'],
+  accounts: ALL_ROLES,
   path: '/',
   prepare: (page) => openNotice(page),
 });

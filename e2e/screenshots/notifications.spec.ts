@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { NotificationSettings } from '@/api/types';
 
-import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, ALL_ROLES, captureScreen } from './captureScreen';
 
 async function setPushPermission(page: Page, permission: string): Promise<void> {
   await page.evaluate((value) => localStorage.setItem('preview.pushPermission', value), permission);
@@ -22,7 +22,7 @@ captureScreen('notifications-unread', {
 });
 
 captureScreen('notifications-settings', {
-  accounts: ['resident', 'propertyManager'],
+  accounts: ALL_ROLES,
   path: '/account/notifications',
 });
 

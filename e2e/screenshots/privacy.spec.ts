@@ -1,10 +1,10 @@
 import { API_URL } from '../support/addresses';
 import { pressButton } from '../support/phone';
-import { captureScreen } from './captureScreen';
+import { ALL_ROLES, captureScreen } from './captureScreen';
 
-captureScreen('privacy-information', { accounts: ['resident'], path: '/account/privacy' });
+captureScreen('privacy-information', { accounts: ALL_ROLES, path: '/account/privacy' });
 captureScreen('privacy-delete', {
-  accounts: ['resident', 'propertyManager'],
+  accounts: ALL_ROLES,
   path: '/account/delete',
 });
 captureScreen('privacy-delete-dialog', {

@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { API_URL } from '../support/addresses';
 import type { SeededAccount } from '../support/api';
 import { getVisibleText, pressButton, setAirplaneMode } from '../support/phone';
-import { ALL_ACCOUNTS, captureScreen } from './captureScreen';
+import { ALL_ACCOUNTS, ALL_ROLES, captureScreen } from './captureScreen';
 
 type Preparation = (page: Page, t: TFunction) => Promise<unknown>;
 
@@ -56,7 +56,7 @@ captureScreen('reports-list', {
 });
 
 captureScreen('reports-new', {
-  accounts: ['resident', 'owner', 'buildingManager', 'propertyManager', 'emptyBuildingResident'],
+  accounts: [...ALL_ROLES, 'emptyBuildingResident'],
   path: '/reports/new',
   prepare: (page, t) => page.getByRole('radio', { name: t('reports.categories.water') }).click(),
 });
@@ -80,6 +80,7 @@ captureForm('refused', async (page, t) => {
 });
 
 captureReport('detail', ['resident', 'buildingManager', 'propertyManager'], LEAK);
+captureReport('detail', ['owner'], /5th floor/);
 captureReport('comments', ['resident', 'buildingManager'], LEAK, (page) =>
   scrollToTop(getVisibleText(page, /small valve/)),
 );
@@ -121,7 +122,7 @@ captureReport('shared', ['neighbor'], /elevator does not come/, (page, t) =>
   pressButton(page, t('reports.duplicate.link')),
 );
 captureScreen('reports-shared', {
-  accounts: ['resident', 'buildingManager'],
+  accounts: ALL_ROLES,
   path: '/',
   prepare: (page) => pressButton(page, ELEVATOR),
 });

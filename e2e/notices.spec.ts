@@ -81,6 +81,19 @@ test('the board and its notices stay readable offline after a restart', async ({
   await expect(getVisibleText(page, /You’re offline/)).toBeVisible();
 });
 
+test('a form scrolls to the error of a date field', async ({ building, openApp }) => {
+  const manager = await openApp(building.propertyManager, '/notices/new');
+  await manager.setViewportSize({ width: 320, height: 568 });
+  await manager.getByRole('radio', { name: 'Appointment' }).click();
+  await manager.getByRole('textbox', { name: 'Title' }).fill('Meter reading');
+  await manager.getByRole('textbox', { name: 'Text' }).fill('Please be at home.');
+  await manager.getByRole('button', { name: 'Attach a file' }).scrollIntoViewIfNeeded();
+
+  await pressButton(manager, 'Publish');
+
+  await expect(getVisibleText(manager, 'Please fill this in.')).toBeInViewport();
+});
+
 test('an appointment is published, added to a calendar, edited and cancelled', async ({
   building,
   openApp,

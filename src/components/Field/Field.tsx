@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useContext, type PropsWithChildren, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -10,6 +10,7 @@ import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
 import { Touchable } from '../Touchable/Touchable';
+import { ErrorScrollerContext } from './errorScrolling';
 
 export type FieldProps = {
   label: string;
@@ -51,12 +52,19 @@ export function Field({
 
 export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactElement | null {
   const message = error ? describeFailure(decodeFieldError(error)) : null;
+  const errorScroller = useContext(ErrorScrollerContext);
   useAnnouncement(message);
   if (message === null) {
     return null;
   }
   return (
-    <Row aria-live="polite" gap="xs" align="flex-start">
+    <Row
+      ref={errorScroller?.registerError}
+      collapsable={false}
+      aria-live="polite"
+      gap="xs"
+      align="flex-start"
+    >
       <Icon name="alert-circle" size={15} color="danger" />
       <AppText role="alert" variant="captionStrong" color="danger">
         {message}

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
 
 type LayoutProps = ViewProps & {
+  ref?: Ref<View>;
   gap?: keyof typeof spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
@@ -54,21 +53,8 @@ export function CreateAccountScreen(): ReactElement {
     signIn(runtime, await registerUser({ ...values, code, locale })),
   );
 
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const revealsConsent =
-    submission.error !== null &&
-    consent.fieldState.invalid &&
-    Object.keys(form.formState.errors).length === 1;
-  useEffect(() => {
-    // Unlike a text field, the checkbox cannot take the focus to reveal its error.
-    if (revealsConsent) {
-      scrollRef.current?.scrollToEnd();
-    }
-  }, [revealsConsent]);
-
   return (
     <DetailScreen
-      scrollRef={scrollRef}
       title={t('auth.createAccount')}
       footer={
         previewQuery.data && (

@@ -76,14 +76,6 @@ export function NewReportScreen(): ReactElement {
     draft.clearDraft();
   });
 
-  function submitReport(): void {
-    // Unlike a text field, the category cannot take the focus to reveal its error.
-    if (category.value === null) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
-    submission.submit();
-  }
-
   function selectCategory(selected: ReportCategory): void {
     const isCommonArea = COMMON_AREA_CATEGORIES.includes(selected);
     if (
@@ -113,12 +105,7 @@ export function NewReportScreen(): ReactElement {
       subtitle={building.name}
       draft={draft}
       scrollRef={scrollRef}
-      footer={
-        <SubmitButton
-          label={t('reports.form.submit')}
-          submission={{ ...submission, submit: submitReport }}
-        />
-      }
+      footer={<SubmitButton label={t('reports.form.submit')} submission={submission} />}
     >
       <CategoryPicker
         value={category.value}

@@ -59,7 +59,7 @@ type features struct {
 }
 
 func newFeatures(shared *services.Services) *features {
-	authentication := &auth.Handler{Services: shared}
+	authentication := auth.NewHandler(shared)
 	return &features{
 		accountHandler:       &account.Handler{Services: shared, Auth: authentication},
 		articlesHandler:      &articles.Handler{Services: shared},

@@ -4,13 +4,25 @@ package auth
 import (
 	"context"
 
+	lru "github.com/hashicorp/golang-lru/v2"
+	"github.com/samber/lo"
+
 	"foyer/internal/jobs"
 	"foyer/internal/services"
 )
 
+// verifiedTokenCapacity bounds the cache of access tokens at about 2 MB.
+const verifiedTokenCapacity = 10_000
+
 // Handler implements the operations tagged "auth".
 type Handler struct {
 	*services.Services
+	verifiedTokens *lru.Cache[tokenDigest, verifiedToken]
+}
+
+// NewHandler returns a Handler with an empty token cache.
+func NewHandler(shared *services.Services) *Handler {
+	return &Handler{Services: shared, verifiedTokens: lo.Must(lru.New[tokenDigest, verifiedToken](verifiedTokenCapacity))}
 }
 
 // RegisterJobs adds the package's scheduled tasks.

@@ -19,11 +19,11 @@ const sessionLifetime = 180 * 24 * time.Hour
 
 // Authenticate returns the user of an access token.
 func (h *Handler) Authenticate(ctx context.Context, accessToken string) (*authz.Actor, error) {
-	claims, err := h.parseToken(accessToken, accessAudience)
+	sessionID, err := h.verifyAccessToken(accessToken)
 	if err != nil {
 		return nil, err
 	}
-	return authz.LoadActor(ctx, h.Store.Queries, claims.SessionID, h.Now())
+	return authz.LoadActor(ctx, h.Store.Queries, sessionID, h.Now())
 }
 
 // CreateSession signs a user in.

@@ -67,6 +67,24 @@ func TestAccessTokenExpires(t *testing.T) {
 	assert.Equal(t, http.StatusUnauthorized, client.Get("/me").Status)
 }
 
+func TestCachedAccessTokenExpires(t *testing.T) {
+	server, resident := createServerWithResident(t)
+	client := server.CreateClient(api.Session{AccessToken: resident.GetSession().AccessToken})
+	client.Get("/me").RequireSuccess()
+	server.Clock.Advance(15 * time.Minute)
+
+	assert.Equal(t, http.StatusUnauthorized, client.Get("/me").Status)
+}
+
+func TestSignOutInvalidatesCachedAccessToken(t *testing.T) {
+	_, resident := createServerWithResident(t)
+	resident.Get("/me").RequireSuccess()
+
+	resident.Post("/auth/logout", nil).RequireSuccess()
+
+	assert.Equal(t, http.StatusUnauthorized, resident.Get("/me").Status)
+}
+
 func TestRefreshTokenIsNotAcceptedAsAccessToken(t *testing.T) {
 	server, resident := createServerWithResident(t)
 	client := server.CreateClient(api.Session{AccessToken: resident.GetSession().RefreshToken})

@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"crypto/sha256"
 	"slices"
 	"time"
 
@@ -21,6 +22,15 @@ type tokenClaims struct {
 	jwt.RegisteredClaims
 	SessionID  uuid.UUID `json:"sid"`
 	Generation int64     `json:"gen"`
+}
+
+// tokenDigest keeps the tokens themselves out of the cache.
+type tokenDigest = [sha256.Size]byte
+
+// verifiedToken is what a request needs of an access token whose signature has been checked.
+type verifiedToken struct {
+	sessionID uuid.UUID
+	expiresAt time.Time
 }
 
 func (h *Handler) signToken(session db.Session, audience string, expiresAt time.Time) (string, error) {
@@ -46,4 +56,19 @@ func (h *Handler) parseToken(token, audience string, options ...jwt.ParserOption
 		return tokenClaims{}, apperr.NewUnauthorized("invalid_token", "the "+audience+" token is missing, invalid or expired")
 	}
 	return claims, nil
+}
+
+// verifyAccessToken returns the session id of token. It parses a token once for all its requests.
+// Whether the session has ended is not cached.
+func (h *Handler) verifyAccessToken(token string) (uuid.UUID, error) {
+	digest := sha256.Sum256([]byte(token))
+	if cached, isCached := h.verifiedTokens.Get(digest); isCached && h.Now().Before(cached.expiresAt) {
+		return cached.sessionID, nil
+	}
+	claims, err := h.parseToken(token, accessAudience, jwt.WithExpirationRequired())
+	if err != nil {
+		return uuid.Nil, err
+	}
+	h.verifiedTokens.Add(digest, verifiedToken{sessionID: claims.SessionID, expiresAt: claims.ExpiresAt.Time})
+	return claims.SessionID, nil
 }

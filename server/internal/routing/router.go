@@ -65,7 +65,7 @@ func (router *Router) HandleFunc(pattern string, handler func(http.ResponseWrite
 // HandlePage registers a handler that is not in the OpenAPI document. It has the timeout and the
 // body limit of an operation, and no authentication.
 func (router *Router) HandlePage(pattern string, handler http.HandlerFunc) {
-	router.mux.Handle(pattern, limitTotalTime(http.MaxBytesHandler(gzhttp.GzipHandler(handler), maxJSONBodyBytes)))
+	router.mux.Handle(pattern, limitTotalTime(http.MaxBytesHandler(bufferResponse(gzhttp.GzipHandler(handler)), maxJSONBodyBytes)))
 }
 
 // guardOperation authenticates before it validates, because validation buffers the body.

@@ -3,10 +3,12 @@ package notices
 import (
 	"context"
 	"encoding/json"
+	"net/http"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime"
 	"github.com/samber/lo"
 
 	"foyer/internal/api"
@@ -19,6 +21,16 @@ import (
 type boardKey struct {
 	Pinned bool
 	pagination.TimeKey
+}
+
+// boardResponse is api.ListNotices200JSONResponse without its buffer, which would be a quarter of the
+// memory that the most frequent request allocates.
+type boardResponse api.NoticePage
+
+// VisitListNoticesResponse implements api.ListNoticesResponseObject.
+func (response boardResponse) VisitListNoticesResponse(w http.ResponseWriter) error {
+	w.Header().Set("Content-Type", "application/json")
+	return runtime.JSONMarshalWrite(w, response)
 }
 
 // ListNotices returns a page of the board. Staff also receive the scheduled notices.
@@ -48,7 +60,7 @@ func (h *Handler) ListNotices(ctx context.Context, request api.ListNoticesReques
 		return boardKey{Pinned: notice.Pinned, TimeKey: pagination.TimeKey{Time: notice.PublishedAt.UTC(), ID: notice.ID}}
 	})
 	items := lo.Map(rows, func(row db.ListNoticesRow, _ int) api.Notice { return toNotice(row.NoticeDetail, row.IsRead, now) })
-	return api.ListNotices200JSONResponse{Items: items, NextCursor: nextCursor}, err
+	return boardResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 // ListAppointments returns the published appointments that have not ended, soonest first.
@@ -129,7 +141,7 @@ func toNotice(row db.NoticeDetail, isRead bool, now time.Time) api.Notice {
 		Pinned:      row.Pinned,
 		StartsAt:    row.StartsAt,
 		EndsAt:      row.EndsAt,
-		Attachments: []api.MediaFile{},
+		Attachments: decodeAttachments(row.Attachments),
 		Read:        isRead,
 		Scheduled:   row.PublishedAt.After(now),
 		PublishedAt: row.PublishedAt,
@@ -137,14 +149,20 @@ func toNotice(row db.NoticeDetail, isRead bool, now time.Time) api.Notice {
 		CreatedAt:   row.CreatedAt,
 		UpdatedAt:   row.UpdatedAt,
 	}
-	if row.Attachments != nil {
-		// The view notice_details builds this JSON in the shape of api.MediaFile.
-		lo.Must0(json.Unmarshal(row.Attachments, &notice.Attachments))
-	}
 	notice.AttachmentIds = lo.Map(notice.Attachments, func(file api.MediaFile, _ int) uuid.UUID { return file.Key })
 	if row.AuthorName != "" {
 		notice.AuthorID = row.AuthorID
 		notice.Author = &api.Person{ID: *row.AuthorID, DisplayName: row.AuthorName, Role: (*api.Role)(row.AuthorRole)}
 	}
 	return notice
+}
+
+// decodeAttachments reads the JSON that the view notice_details builds in the shape of api.MediaFile.
+func decodeAttachments(encoded []byte) []api.MediaFile {
+	if encoded == nil {
+		return []api.MediaFile{}
+	}
+	var files []api.MediaFile
+	lo.Must0(json.Unmarshal(encoded, &files))
+	return files
 }

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -99,6 +100,47 @@ func TestListReportsSearchesNumberLocationAndText(t *testing.T) {
 		assert.Equal(t, []uuid.UUID{report.ID}, listReportIDs(b.buildingManager, "q="+url.QueryEscape(text)), text)
 	}
 	assert.Empty(t, listReportIDs(b.neighbor, "q=klemmt"))
+}
+
+func setDescription(description string) func(*api.CreateReportRequest) {
+	return func(request *api.CreateReportRequest) { request.Description = description }
+}
+
+func TestListReportsSearchDistinguishesWordsThatShareASearchKey(t *testing.T) {
+	b := createTestBuilding(t)
+	b.createReport(b.resident, setDescription("Das Treppenhausfenster klemmt."))
+	report := b.createReport(b.resident, setDescription("Das Treppenhausfensterbrett ist lose."))
+
+	assert.Equal(t, []uuid.UUID{report.ID}, listReportIDs(b.buildingManager, "q=treppenhausfensterb"))
+}
+
+func TestListReportsSearchFindsAWordOfMaximumLength(t *testing.T) {
+	b := createTestBuilding(t)
+	report := b.createReport(b.resident, setDescription(strings.Repeat("я", 1022)))
+
+	assert.Equal(t, []uuid.UUID{report.ID}, listReportIDs(b.buildingManager, "q="+url.QueryEscape("яяя")))
+}
+
+func TestListReportsSearchAppliesFilters(t *testing.T) {
+	b := createTestBuilding(t)
+	b.createReport(b.resident, setDescription("The boiler is loud."))
+	urgent := b.createReport(b.resident, setDescription("The boiler leaks."), func(request *api.CreateReportRequest) { request.Urgent = new(true) })
+
+	assert.Equal(t, []uuid.UUID{urgent.ID}, listReportIDs(b.buildingManager, "q=boiler&urgent=true"))
+}
+
+func TestListReportsSearchExcludesUnmanagedBuildings(t *testing.T) {
+	b := createTestBuilding(t)
+	b.createReport(b.resident, setDescription("The boiler leaks."))
+
+	assert.Empty(t, listReportIDs(b.server.CreateBuilding().CreateBuildingManager(), "q=boiler"))
+}
+
+func TestListReportsSearchWithoutAWordFindsNothing(t *testing.T) {
+	b := createTestBuilding(t)
+	b.createReport(b.resident)
+
+	assert.Empty(t, listReportIDs(b.buildingManager, "q="+url.QueryEscape(`'\&:*`)))
 }
 
 func TestGetReportCountsCountsOpenReportsOfManagedBuildings(t *testing.T) {

@@ -57,10 +57,12 @@ WHERE r.id = @id
   AND EXISTS (SELECT FROM report_readers v WHERE v.report_id = r.id AND v.user_id = @user_id);
 
 -- name: ListReports :many
--- Reads at most one page from the index of each managed building, and merges those with the user's
--- own reports in the other buildings.
-WITH matching AS NOT MATERIALIZED (
-  SELECT c.id, c.building_id, c.reporter_id, c.priority, c.created_at
+-- Reads one page from the ordered index of each managed building, or its matches from the index of
+-- search keys, and merges those with the user's own reports in the other buildings.
+-- A parameter in its own SELECT is unknown to the planner, which then reuses one plan. Planning this
+-- statement takes longer than running it.
+WITH filtered AS NOT MATERIALIZED (
+  SELECT c.id, c.building_id, c.reporter_id, c.priority, c.created_at, c.search_vector
   FROM reports c
   WHERE (c.priority, c.created_at, c.id)
       < (sqlc.arg(after_priority)::int, sqlc.arg(after_time)::timestamptz, sqlc.arg(after_id)::uuid)
@@ -68,19 +70,29 @@ WITH matching AS NOT MATERIALIZED (
     AND (sqlc.narg(status)::text IS NULL OR c.status = sqlc.narg(status)::text)
     AND (sqlc.narg(urgent)::boolean IS NULL OR c.urgent = sqlc.narg(urgent)::boolean)
     AND (sqlc.narg(assignee_id)::uuid IS NULL OR c.assignee_id = sqlc.narg(assignee_id)::uuid)
-    AND (
-      sqlc.arg(search_text)::text = ''
-      OR c.search_vector @@ (SELECT to_search_query(sqlc.arg(search_text)::text))
-    )
+), matching AS NOT MATERIALIZED (
+  SELECT f.* FROM filtered f
+  WHERE sqlc.arg(search_text)::text = ''
+    OR f.search_vector @@ (SELECT to_search_query(sqlc.arg(search_text)::text))
+), staff_buildings AS NOT MATERIALIZED (
+  SELECT unnest((SELECT sqlc.arg(staff_building_ids)::uuid[])) AS id
 ), candidates AS (
   SELECT managed.id, managed.priority, managed.created_at
-  FROM unnest(sqlc.arg(staff_building_ids)::uuid[]) AS staff_building (id)
+  FROM staff_buildings b
   CROSS JOIN LATERAL (
-    SELECT m.id, m.priority, m.created_at FROM matching m
-    WHERE m.building_id = staff_building.id
-    ORDER BY m.priority DESC, m.created_at DESC, m.id DESC
+    SELECT f.id, f.priority, f.created_at FROM filtered f
+    WHERE f.building_id = b.id
+    ORDER BY f.priority DESC, f.created_at DESC, f.id DESC
     LIMIT sqlc.arg(row_limit)::int
   ) managed
+  WHERE (SELECT sqlc.arg(search_text)::text = '')
+  UNION ALL
+  SELECT hit.id, hit.priority, hit.created_at
+  FROM staff_buildings b
+  JOIN matching hit ON hit.building_id = b.id
+    AND to_search_keys(hit.building_id, hit.search_vector)
+      @@ to_search_key_query(b.id, (SELECT to_search_vector(sqlc.arg(search_text)::text)))
+  WHERE (SELECT sqlc.arg(search_text)::text <> '')
   UNION ALL
   SELECT own.id, own.priority, own.created_at FROM matching own
   WHERE own.reporter_id = sqlc.arg(user_id)::uuid

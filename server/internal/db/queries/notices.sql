@@ -20,12 +20,13 @@ ORDER BY n.pinned DESC, n.published_at DESC, n.id DESC
 LIMIT @row_limit::integer;
 
 -- name: ListAppointments :many
+-- A parameter in its own SELECT is unknown to the planner, which then reuses one plan.
 SELECT sqlc.embed(n),
   EXISTS (SELECT FROM notice_reads r WHERE r.user_id = @user_id AND r.notice_id = n.id) AS is_read
 FROM notice_details n
 WHERE n.building_id = @building_id
   AND (n.audience = 'all' OR @includes_owner_notices::boolean)
-  AND n.published_at <= @now AND n.ends_at > @now
+  AND n.published_at <= @now AND n.ends_at > (SELECT @now::timestamptz)
   AND (n.starts_at, n.id) > (@after_time::timestamptz, @after_id::uuid)
 ORDER BY n.starts_at, n.id
 LIMIT @row_limit::integer;

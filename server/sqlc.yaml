@@ -4,7 +4,7 @@ sql:
     schema: migrations
     queries: internal/db/queries
     gen:
-      go:
+      go: &options
         package: db
         out: internal/db
         sql_package: pgx/v5
@@ -36,3 +36,14 @@ sql:
             nullable: true
             go_type: { import: time, type: Time, pointer: true }
           - { db_type: pg_catalog.int4, go_type: int }
+  # The board is the most frequent request. Its rows are returned as pointers, because growing a
+  # slice of values would be a third of the memory that it allocates.
+  - engine: postgresql
+    schema: migrations
+    queries: internal/db/board/board.sql
+    gen:
+      go:
+        <<: *options
+        package: board
+        out: internal/db/board
+        emit_result_struct_pointers: true

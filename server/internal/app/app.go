@@ -15,6 +15,7 @@ import (
 
 	"foyer/internal/config"
 	"foyer/internal/db"
+	"foyer/internal/db/board"
 	"foyer/internal/jobs"
 	"foyer/internal/mail"
 	"foyer/internal/media"
@@ -62,7 +63,7 @@ func New(options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	store := &postgres.Store{Queries: db.New(options.Pool), Pool: options.Pool, Jobs: runner.Client}
+	store := &postgres.Store{Queries: db.New(options.Pool), Board: board.New(options.Pool), Pool: options.Pool, Jobs: runner.Client}
 	hub := realtime.NewHub(store, options.Now)
 	shared := &services.Services{
 		Settings: options.Settings,

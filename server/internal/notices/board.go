@@ -13,7 +13,7 @@ import (
 
 	"foyer/internal/api"
 	"foyer/internal/authz"
-	"foyer/internal/db"
+	"foyer/internal/db/board"
 	"foyer/internal/pagination"
 )
 
@@ -43,7 +43,7 @@ func (h *Handler) ListNotices(ctx context.Context, request api.ListNoticesReques
 	if err != nil {
 		return nil, err
 	}
-	rows, err := h.Store.ListNotices(ctx, db.ListNoticesParams{
+	rows, err := h.Store.Board.ListNotices(ctx, board.ListNoticesParams{
 		UserID:               actor.UserID,
 		BuildingID:           params.BuildingID,
 		IncludesOwnerNotices: canReadOwnerNotices(actor, params.BuildingID),
@@ -55,11 +55,11 @@ func (h *Handler) ListNotices(ctx context.Context, request api.ListNoticesReques
 		AfterID:              page.After.ID,
 		RowLimit:             page.RowLimit,
 	})
-	rows, nextCursor := pagination.Split(page, rows, func(row db.ListNoticesRow) boardKey {
+	rows, nextCursor := pagination.Split(page, rows, func(row *board.ListNoticesRow) boardKey {
 		notice := row.NoticeDetail
 		return boardKey{Pinned: notice.Pinned, TimeKey: pagination.TimeKey{Time: notice.PublishedAt.UTC(), ID: notice.ID}}
 	})
-	items := lo.Map(rows, func(row db.ListNoticesRow, _ int) api.Notice { return toNotice(row.NoticeDetail, row.IsRead, now) })
+	items := lo.Map(rows, func(row *board.ListNoticesRow, _ int) api.Notice { return toNotice(&row.NoticeDetail, row.IsRead, now) })
 	return boardResponse{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -80,7 +80,7 @@ func (h *Handler) GetBoardSummary(ctx context.Context, request api.GetBoardSumma
 	if len(appointments.Items) > 0 {
 		summary.NextAppointment = &appointments.Items[0]
 	}
-	summary.UnreadCount, err = h.Store.CountUnreadBoardNotices(ctx, db.CountUnreadBoardNoticesParams{
+	summary.UnreadCount, err = h.Store.Board.CountUnreadBoardNotices(ctx, board.CountUnreadBoardNoticesParams{
 		UserID: actor.UserID, BuildingID: buildingID, IncludesOwnerNotices: canReadOwnerNotices(actor, buildingID), Now: h.Now(),
 	})
 	return summary, err
@@ -94,11 +94,11 @@ func (h *Handler) GetNotice(ctx context.Context, request api.GetNoticeRequestObj
 
 func (h *Handler) getReadableNotice(ctx context.Context, id uuid.UUID) (api.Notice, error) {
 	now := h.Now()
-	row, err := h.Store.GetNotice(ctx, db.GetNoticeParams{ID: id, UserID: authz.GetActor(ctx).UserID, Now: now})
+	row, err := h.Store.Board.GetNotice(ctx, board.GetNoticeParams{ID: id, UserID: authz.GetActor(ctx).UserID, Now: now})
 	if err != nil {
 		return api.Notice{}, err
 	}
-	return toNotice(row.NoticeDetail, row.IsRead, now), nil
+	return toNotice(&row.NoticeDetail, row.IsRead, now), nil
 }
 
 func (h *Handler) getAppointmentPage(ctx context.Context, params api.ListAppointmentsParams) (api.NoticePage, error) {
@@ -110,7 +110,7 @@ func (h *Handler) getAppointmentPage(ctx context.Context, params api.ListAppoint
 	if err != nil {
 		return api.NoticePage{}, err
 	}
-	rows, err := h.Store.ListAppointments(ctx, db.ListAppointmentsParams{
+	rows, err := h.Store.Board.ListAppointments(ctx, board.ListAppointmentsParams{
 		UserID:               actor.UserID,
 		BuildingID:           params.BuildingID,
 		IncludesOwnerNotices: canReadOwnerNotices(actor, params.BuildingID),
@@ -119,10 +119,10 @@ func (h *Handler) getAppointmentPage(ctx context.Context, params api.ListAppoint
 		AfterID:              page.After.ID,
 		RowLimit:             page.RowLimit,
 	})
-	rows, nextCursor := pagination.Split(page, rows, func(row db.ListAppointmentsRow) pagination.TimeKey {
+	rows, nextCursor := pagination.Split(page, rows, func(row *board.ListAppointmentsRow) pagination.TimeKey {
 		return pagination.TimeKey{Time: row.NoticeDetail.StartsAt.UTC(), ID: row.NoticeDetail.ID}
 	})
-	items := lo.Map(rows, func(row db.ListAppointmentsRow, _ int) api.Notice { return toNotice(row.NoticeDetail, row.IsRead, now) })
+	items := lo.Map(rows, func(row *board.ListAppointmentsRow, _ int) api.Notice { return toNotice(&row.NoticeDetail, row.IsRead, now) })
 	return api.NoticePage{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -130,7 +130,7 @@ func canReadOwnerNotices(actor *authz.Actor, buildingID uuid.UUID) bool {
 	return actor.HasRole(buildingID, api.RoleOwner) || actor.IsStaff(buildingID)
 }
 
-func toNotice(row db.NoticeDetail, isRead bool, now time.Time) api.Notice {
+func toNotice(row *board.NoticeDetail, isRead bool, now time.Time) api.Notice {
 	notice := api.Notice{
 		ID:          row.ID,
 		BuildingID:  row.BuildingID,

@@ -11,13 +11,15 @@ import (
 	"github.com/riverqueue/river"
 
 	"foyer/internal/db"
+	"foyer/internal/db/board"
 )
 
 // Store runs the generated queries, each on its own or together in a transaction.
 type Store struct {
 	*db.Queries
-	Pool *pgxpool.Pool
-	Jobs *river.Client[pgx.Tx]
+	Board *board.Queries
+	Pool  *pgxpool.Pool
+	Jobs  *river.Client[pgx.Tx]
 }
 
 // Tx runs the generated queries in one transaction.

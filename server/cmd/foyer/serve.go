@@ -23,7 +23,7 @@ import (
 
 // heapBallastBytes raises the garbage collector's heap goal by a constant. The live heap of a busy
 // server is about 12 MB, and a higher GOGC would also multiply the memory of open sockets.
-const heapBallastBytes = 12 << 20
+const heapBallastBytes = 16 << 20
 
 func runServe(ctx context.Context, _ []string) error {
 	defer runtime.KeepAlive(make([]byte, heapBallastBytes))

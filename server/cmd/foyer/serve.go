@@ -12,6 +12,7 @@ import (
 	"runtime"
 	"time"
 
+	"github.com/samber/lo"
 	"gocloud.dev/blob"
 	"gocloud.dev/blob/fileblob"
 	_ "gocloud.dev/blob/s3blob" // Registers s3:// for STORAGE_URL.
@@ -21,12 +22,18 @@ import (
 	"foyer/internal/media"
 )
 
-// heapBallastBytes raises the garbage collector's heap goal by a constant. The live heap of a busy
-// server is about 12 MB, and a higher GOGC would also multiply the memory of open sockets.
-const heapBallastBytes = 16 << 20
+const heapBallastMegabytes = 20
+
+// allocateHeapBallast raises the garbage collector's heap goal by a constant. The live heap of a busy
+// server is about 12 MB, and a higher GOGC would also multiply the memory of open sockets. The runtime
+// clears a whole block, which makes it resident, when any of its pages was used before. Hence one
+// block per megabyte.
+func allocateHeapBallast() [][]byte {
+	return lo.Times(heapBallastMegabytes, func(int) []byte { return make([]byte, 1<<20) })
+}
 
 func runServe(ctx context.Context, _ []string) error {
-	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
+	defer runtime.KeepAlive(allocateHeapBallast())
 
 	configuration, err := config.LoadServer()
 	if err != nil {

@@ -122,7 +122,9 @@ func (h *Handler) getAppointmentPage(ctx context.Context, params api.ListAppoint
 	rows, nextCursor := pagination.Split(page, rows, func(row *board.ListAppointmentsRow) pagination.TimeKey {
 		return pagination.TimeKey{Time: row.NoticeDetail.StartsAt.UTC(), ID: row.NoticeDetail.ID}
 	})
-	items := lo.Map(rows, func(row *board.ListAppointmentsRow, _ int) api.Notice { return toNotice(&row.NoticeDetail, row.IsRead, now) })
+	items := lo.Map(rows, func(row *board.ListAppointmentsRow, _ int) api.Notice {
+		return toNotice(&row.NoticeDetail, row.IsRead, now)
+	})
 	return api.NoticePage{Items: items, NextCursor: nextCursor}, err
 }
 

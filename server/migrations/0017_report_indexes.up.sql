@@ -1,6 +1,7 @@
 -- A search key is the start of a building's id followed by the start of a word. With an index of
 -- keys, a search reads the entries of one building, however many buildings share the table. Both
 -- parts are shortened, so keys only narrow a search: the query still compares building and words.
+-- COST makes the planner read the index in place of calling the function for each row.
 CREATE FUNCTION to_search_keys(building uuid, words tsvector) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
 BEGIN

@@ -102,7 +102,7 @@ func TestListReportsSearchesNumberLocationAndText(t *testing.T) {
 	assert.Empty(t, listReportIDs(b.neighbor, "q=klemmt"))
 }
 
-func setDescription(description string) func(*api.CreateReportRequest) {
+func setDescription(description string) requestOverride {
 	return func(request *api.CreateReportRequest) { request.Description = description }
 }
 
@@ -116,6 +116,7 @@ func TestListReportsSearchDistinguishesWordsThatShareASearchKey(t *testing.T) {
 
 func TestListReportsSearchFindsAWordOfMaximumLength(t *testing.T) {
 	b := createTestBuilding(t)
+	// 2,044 bytes: with the building prefix, an untruncated key would exceed the limit of a lexeme.
 	report := b.createReport(b.resident, setDescription(strings.Repeat("я", 1022)))
 
 	assert.Equal(t, []uuid.UUID{report.ID}, listReportIDs(b.buildingManager, "q="+url.QueryEscape("яяя")))
@@ -124,7 +125,7 @@ func TestListReportsSearchFindsAWordOfMaximumLength(t *testing.T) {
 func TestListReportsSearchAppliesFilters(t *testing.T) {
 	b := createTestBuilding(t)
 	b.createReport(b.resident, setDescription("The boiler is loud."))
-	urgent := b.createReport(b.resident, setDescription("The boiler leaks."), func(request *api.CreateReportRequest) { request.Urgent = new(true) })
+	urgent := b.createReport(b.resident, setDescription("The boiler leaks."), setUrgent)
 
 	assert.Equal(t, []uuid.UUID{urgent.ID}, listReportIDs(b.buildingManager, "q=boiler&urgent=true"))
 }
